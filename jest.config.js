@@ -1,0 +1,48 @@
+const expoPreset = require("jest-expo/jest-preset");
+
+const ESM_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native(-community)?",
+  "@react-navigation",
+  "@gorhom",
+  "expo",
+  "@expo(-google-fonts)?",
+  "standard-navigation",
+  "@exodus/bytes",
+  "encoding-sniffer",
+  "fit-file-parser",
+  "d3-",
+  "internmap",
+];
+
+const sharedOptions = {
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/client/$1",
+    "^@dev/(.*)$": "<rootDir>/dev/$1",
+    "^@test/(.*)$": "<rootDir>/test/$1",
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join("|")})`],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: "logic",
+      testEnvironment: "node",
+      testMatch: ["**/__tests__/**/*.test.ts"],
+      transform: expoPreset.transform,
+      setupFiles: ["<rootDir>/test/setupPropertyTests.ts"],
+    },
+    {
+      ...sharedOptions,
+      displayName: "screens",
+      preset: "jest-expo",
+      testMatch: ["**/__tests__/**/*.test.tsx"],
+      resolver: "react-native-worklets/jest/resolver",
+      setupFiles: ["react-native-gesture-handler/jestSetup"],
+      setupFilesAfterEnv: ["<rootDir>/test/setupScreenTests.ts"],
+    },
+  ],
+};
