@@ -1,0 +1,58 @@
+import pLimit, { type Limit } from "p-limit";
+import { createTaskContext, type TaskContext, type TaskOptions } from "@/lib/task";
+import type { AnalyticsSink } from "./analytics/analyticsSink";
+import { createLocalAnalyticsSink } from "./analytics/localAnalyticsSink";
+import { trackEvent } from "./analytics/trackEvent";
+import { openDatabase, type Database } from "./database/database";
+import type { PlatformServices } from "./platform";
+import { openSettingsStore, type SettingsStore, type UnitSystem } from "./settings/settingsStore";
+
+/** A route read loads every point, so a list of rows must not start them all at once. */
+const MAX_CONCURRENT_ROUTE_READS = 2;
+
+/** The first argument of every operation. */
+export interface Services extends Pick<
+  PlatformServices,
+  "fileAccess" | "healthStore" | "createUuid" | "computeSha256"
+> {
+  database: Database;
+  settings: SettingsStore;
+  analytics: AnalyticsSink;
+  routeReadQueue: Limit;
+  createTask(options?: TaskOptions): TaskContext;
+}
+
+export interface ServiceOptions {
+  /** The units of a fresh install. */
+  defaultUnits?: UnitSystem;
+  /** Replaces the local queue. */
+  analyticsSink?: AnalyticsSink;
+}
+
+/** Rejects with a StorageError, such as `newerDatabase`, if the stored data cannot be opened. */
+export async function createServices(
+  platform: PlatformServices,
+  { defaultUnits = "metric", analyticsSink }: ServiceOptions = {},
+): Promise<Services> {
+  const { keyValueStore, fileAccess, healthStore, createUuid, computeSha256 } = platform;
+  const database = await openDatabase(platform.database);
+  const settings = await openSettingsStore(keyValueStore, {
+    units: defaultUnits,
+    installId: createUuid(),
+  });
+  const services: Services = {
+    fileAccess,
+    healthStore,
+    createUuid,
+    computeSha256,
+    database,
+    settings,
+    analytics:
+      analyticsSink ??
+      createLocalAnalyticsSink(keyValueStore, () => settings.getSnapshot().installId),
+    routeReadQueue: pLimit(MAX_CONCURRENT_ROUTE_READS),
+    createTask: (options) => createTaskContext(platform.yieldToEventLoop, options),
+  };
+  trackEvent(services, "appOpened");
+  return services;
+}
