@@ -89,3 +89,8 @@ export interface TrackEdits {
 }
 
 export const NO_EDITS: TrackEdits = { trim: null, excludedSegmentIndexes: [], removedSpikes: [] };
+
+/** The bounds of a workout and its ascending, disjoint pauses. */
+export interface WorkoutTimes extends TimeRange {
+  pauses: TimeRange[];
+}

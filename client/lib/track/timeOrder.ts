@@ -1,0 +1,109 @@
+import sortedIndex from "lodash/sortedIndex";
+
+import { forEachChunk, type TaskContext } from "../task";
+import { getSegmentRange, type Track } from "./model";
+import {
+  findPresentIndexes,
+  findSegmentIndex,
+  findSegmentStarts,
+  selectRecords,
+} from "./selection";
+
+const SEARCH_CHUNK_SIZE = 1024;
+
+/**
+ * Returns the timed records with unique, increasing, integer times. Whole segments are put in time
+ * order. Within a segment, a record whose time contradicts its neighbours is dropped and not
+ * moved, because moving it would make the route double back.
+ */
+export async function sortByTime(track: Track, task: TaskContext): Promise<Track> {
+  const timedIndexes = await sortSegments(
+    track,
+    await findPresentIndexes(track.timeMs, task),
+    task,
+  );
+  const sortedTrack = await selectRecords(
+    track,
+    await findIncreasingTimes(track, timedIndexes, task),
+    task,
+  );
+  const { timeMs } = sortedTrack;
+  await forEachChunk(task, timeMs.length, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++)
+      timeMs[index] = Math.floor(timeMs[index]);
+  });
+  return sortedTrack;
+}
+
+/** Returns the longest subsequence of `timedIndexes` whose times, in whole ms, strictly increase. */
+export async function findIncreasingTimes(
+  track: Track,
+  timedIndexes: Uint32Array,
+  task: TaskContext,
+): Promise<Uint32Array> {
+  // The tail at `rank` is the earliest record that ends a subsequence of `rank + 1` records.
+  const tailIndexes = new Uint32Array(timedIndexes.length);
+  const tailTimesMs = new Float64Array(timedIndexes.length);
+  const predecessors = new Uint32Array(track.timeMs.length);
+  let length = 0;
+
+  const extendTails = (startOffset: number, endOffset: number): void => {
+    for (let offset = startOffset; offset < endOffset; offset++) {
+      const index = timedIndexes[offset];
+      const timeMs = Math.floor(track.timeMs[index]);
+      const isLatest = length === 0 || timeMs > tailTimesMs[length - 1];
+      const rank = isLatest ? length++ : sortedIndex(tailTimesMs.subarray(0, length), timeMs);
+      const isDuplicate = !isLatest && tailTimesMs[rank] === timeMs;
+      if (
+        isDuplicate &&
+        getSegmentLength(track, index) <= getSegmentLength(track, tailIndexes[rank])
+      )
+        continue;
+      tailIndexes[rank] = index;
+      tailTimesMs[rank] = timeMs;
+      if (rank > 0) predecessors[index] = tailIndexes[rank - 1];
+    }
+  };
+  await forEachChunk(task, timedIndexes.length, extendTails, SEARCH_CHUNK_SIZE);
+
+  const indexes = tailIndexes.subarray(0, length);
+  await forEachChunk(task, length - 1, (startOffset, endOffset) => {
+    for (let rank = length - 1 - startOffset; rank > length - 1 - endOffset; rank--) {
+      indexes[rank - 1] = predecessors[indexes[rank]];
+    }
+  });
+  return indexes;
+}
+
+function getSegmentLength(track: Track, recordIndex: number): number {
+  const { startIndex, endIndex } = getSegmentRange(track, findSegmentIndex(track, recordIndex));
+  return endIndex - startIndex;
+}
+
+/** Orders segments by their middle record, which a wrong first or last time does not affect. */
+async function sortSegments(
+  track: Track,
+  timedIndexes: Uint32Array,
+  task: TaskContext,
+): Promise<Uint32Array> {
+  const starts = await findSegmentStarts(track, timedIndexes, task);
+  const segments: { indexes: Uint32Array; middleMs: number }[] = [];
+  let isSorted = true;
+  await forEachChunk(task, starts.length, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++) {
+      const indexes = timedIndexes.subarray(starts[index], starts[index + 1]);
+      const middleMs = track.timeMs[indexes[Math.floor(indexes.length / 2)]];
+      if (index > 0 && middleMs < segments[index - 1].middleMs) isSorted = false;
+      segments.push({ indexes, middleMs });
+    }
+  });
+  if (isSorted) return timedIndexes;
+
+  const sortedIndexes = new Uint32Array(timedIndexes.length);
+  let offset = 0;
+  for (const { indexes } of segments.sort((first, second) => first.middleMs - second.middleMs)) {
+    sortedIndexes.set(indexes, offset);
+    offset += indexes.length;
+  }
+  return sortedIndexes;
+}
