@@ -35,7 +35,11 @@ module.exports = defineConfig([
   { files: ["**/*.js"], languageOptions: { globals: globals.node } },
   {
     files: ["**/*.{ts,tsx}"],
-    rules: { "@typescript-eslint/no-explicit-any": "error" },
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      // TypeScript checks imports, and i18next's methods need their instance.
+      "import/no-named-as-default-member": "off",
+    },
   },
   {
     files: ["**/*.{ts,tsx}"],

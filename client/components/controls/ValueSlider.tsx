@@ -1,0 +1,51 @@
+import Slider from "@react-native-community/slider";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { MIN_TOUCH_SIZE } from "@/constants/layout";
+import { applyOpacity } from "@/constants/palettes";
+import { usePalette } from "@/context/PaletteContext";
+
+interface ValueSliderProps {
+  label: string;
+  value: number;
+  /** The value as a screen reader speaks it. */
+  valueText: string;
+  minimum: number;
+  maximum: number;
+  step?: number;
+  /** The side of the thumb whose track is emphasized. */
+  filledSide?: "start" | "end" | "none";
+  onChange: (value: number) => void;
+}
+
+export function ValueSlider({
+  label,
+  value,
+  valueText,
+  minimum,
+  maximum,
+  step = 1,
+  filledSide = "start",
+  onChange,
+}: ValueSliderProps): ReactElement {
+  const palette = usePalette();
+  const trackColor = applyOpacity(palette.textTertiary, 0.4);
+  return (
+    <Slider
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
+      value={value}
+      minimumValue={minimum}
+      maximumValue={maximum}
+      step={step}
+      onValueChange={onChange}
+      minimumTrackTintColor={filledSide === "start" ? palette.textPrimary : trackColor}
+      maximumTrackTintColor={filledSide === "end" ? palette.textPrimary : trackColor}
+      thumbTintColor={palette.textPrimary}
+      style={styles.slider}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ slider: { height: MIN_TOUCH_SIZE } });

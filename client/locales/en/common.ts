@@ -1,0 +1,31 @@
+export const common = {
+  appName: "Routemend",
+  wordmarkStart: "ROUTE",
+  wordmarkEnd: "MEND",
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  delete: "Delete",
+  done: "Done",
+  loading: "Loading",
+  moreActions: "More actions",
+  noValue: "–",
+  retry: "Retry",
+  save: "Save",
+  tryAgain: "Try again",
+  undo: "Undo",
+} as const;
+
+export const units = {
+  metric: { distance: "km", length: "m", speed: "km/h", pace: "/km" },
+  imperial: { distance: "mi", length: "ft", speed: "mph", pace: "/mi" },
+  days: "d",
+  hours: "h",
+  minutes: "min",
+  seconds: "s",
+  watts: "W",
+  beatsPerMinute: "bpm",
+  stepsPerMinute: "spm",
+  revolutionsPerMinute: "rpm",
+  kilocalories: "kcal",
+} as const;

@@ -1,0 +1,165 @@
+import { t } from "i18next";
+
+import type { TimeRange } from "@/lib/ranges";
+import type { ActivityType } from "@/lib/track/model";
+
+export type Units = "metric" | "imperial";
+
+const METERS_PER_FOOT = 0.3048;
+const METERS_PER_LONG_UNIT: Record<Units, number> = { metric: 1000, imperial: 1609.344 };
+const METERS_PER_SHORT_UNIT: Record<Units, number> = { metric: 1, imperial: METERS_PER_FOOT };
+/** Below this many kilometers or miles, a distance is shown in meters or feet. */
+const MIN_LONG_DISTANCE = 0.1;
+/** Slower than this, a pace is too large to mean anything. */
+const MIN_PACE_SPEED_MPS = 0.2;
+
+export interface FormatterOptions {
+  units: Units;
+  languageTag: string;
+  /** Null follows the locale. */
+  uses24HourClock: boolean | null;
+}
+
+/** A formatted number and its unit, apart and as one `text`. */
+export interface Measurement {
+  value: string;
+  unit: string;
+  text: string;
+}
+
+export interface Formatter {
+  units: Units;
+  formatInteger(value: number): string;
+  formatPercent(fraction: number): string;
+  formatDistance(meters: number): Measurement;
+  /** Meters or feet: elevations and short lengths. */
+  formatLength(meters: number): Measurement;
+  /** Pace on foot, speed otherwise. */
+  formatSpeed(metersPerSecond: number, activityType: ActivityType): Measurement;
+  formatCadence(perMinute: number, activityType: ActivityType): Measurement;
+  formatPower(watts: number): Measurement;
+  formatHeartRate(beatsPerMinute: number): Measurement;
+  formatEnergy(kilocalories: number): Measurement;
+  /** "1:03:10" or "39:21". */
+  formatClock(seconds: number): string;
+  /** "5 min 6 s": the two largest units. */
+  formatDuration(seconds: number): string;
+  /** "Sat 9 Jan", with the year unless it is the current one. */
+  formatDate(timeMs: number): string;
+  formatMonth(timeMs: number): string;
+  formatTime(timeMs: number): string;
+  formatDateTime(timeMs: number): string;
+  formatTimeRange(range: TimeRange): string;
+}
+
+export function isOnFoot(activityType: ActivityType): boolean {
+  return activityType === "run" || activityType === "walk";
+}
+
+function createMeasurement(value: string, unit: string): Measurement {
+  return { value, unit, text: `${value}\u00A0${unit}` };
+}
+
+function formatClock(seconds: number): string {
+  const total = Math.round(seconds);
+  const hours = Math.floor(total / 3600);
+  const minutes = Math.floor((total % 3600) / 60);
+  const paddedSeconds = String(total % 60).padStart(2, "0");
+  if (hours === 0) return `${minutes}:${paddedSeconds}`;
+  return `${hours}:${String(minutes).padStart(2, "0")}:${paddedSeconds}`;
+}
+
+function formatDuration(seconds: number): string {
+  const total = Math.round(seconds);
+  const parts = [
+    { value: Math.floor(total / 86_400), unit: t("units.days") },
+    { value: Math.floor((total % 86_400) / 3600), unit: t("units.hours") },
+    { value: Math.floor((total % 3600) / 60), unit: t("units.minutes") },
+    { value: total % 60, unit: t("units.seconds") },
+  ];
+  const firstIndex = parts.findIndex((part) => part.value > 0);
+  if (firstIndex === -1) return createMeasurement("0", t("units.seconds")).text;
+  return parts
+    .slice(firstIndex, firstIndex + 2)
+    .filter((part) => part.value > 0)
+    .map((part) => createMeasurement(String(part.value), part.unit).text)
+    .join(" ");
+}
+
+export function createFormatter({
+  units,
+  languageTag,
+  uses24HourClock,
+}: FormatterOptions): Formatter {
+  const [integer, oneDecimal, twoDecimals] = [0, 1, 2].map(
+    (digits) =>
+      new Intl.NumberFormat(languageTag, {
+        minimumFractionDigits: digits,
+        maximumFractionDigits: digits,
+      }),
+  );
+  const percent = new Intl.NumberFormat(languageTag, { style: "percent" });
+  const dayOptions = { day: "numeric", month: "short" } as const;
+  const day = new Intl.DateTimeFormat(languageTag, { ...dayOptions, weekday: "short" });
+  const dayWithYear = new Intl.DateTimeFormat(languageTag, { ...dayOptions, year: "numeric" });
+  const month = new Intl.DateTimeFormat(languageTag, { month: "long", year: "numeric" });
+  const time = new Intl.DateTimeFormat(languageTag, {
+    hour: uses24HourClock ? "2-digit" : "numeric",
+    minute: "2-digit",
+    ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? "h23" : "h12" }),
+  });
+
+  // Adding 0 turns the -0 that Math.round can return into 0.
+  const formatInteger = (value: number): string => integer.format(Math.round(value) + 0);
+
+  function formatLength(meters: number): Measurement {
+    const length = meters / METERS_PER_SHORT_UNIT[units];
+    return createMeasurement(formatInteger(length), t(`units.${units}.length`));
+  }
+
+  function formatDistance(meters: number): Measurement {
+    const distance = meters / METERS_PER_LONG_UNIT[units];
+    if (distance < MIN_LONG_DISTANCE) return formatLength(meters);
+    const format = distance < 100 ? twoDecimals : distance < 1000 ? oneDecimal : integer;
+    return createMeasurement(format.format(distance), t(`units.${units}.distance`));
+  }
+
+  function formatSpeed(metersPerSecond: number, activityType: ActivityType): Measurement {
+    const secondsPerUnit = METERS_PER_LONG_UNIT[units] / metersPerSecond;
+    if (!isOnFoot(activityType)) {
+      return createMeasurement(oneDecimal.format(3600 / secondsPerUnit), t(`units.${units}.speed`));
+    }
+    const isMoving = metersPerSecond >= MIN_PACE_SPEED_MPS;
+    const pace = isMoving ? formatClock(secondsPerUnit) : t("common.noValue");
+    return createMeasurement(pace, t(`units.${units}.pace`));
+  }
+
+  function formatDate(timeMs: number): string {
+    const isCurrentYear = new Date(timeMs).getFullYear() === new Date().getFullYear();
+    return (isCurrentYear ? day : dayWithYear).format(timeMs);
+  }
+
+  return {
+    units,
+    formatInteger,
+    formatPercent: (fraction) => percent.format(fraction),
+    formatDistance,
+    formatLength,
+    formatSpeed,
+    formatCadence: (perMinute, activityType) =>
+      createMeasurement(
+        formatInteger(perMinute),
+        t(isOnFoot(activityType) ? "units.stepsPerMinute" : "units.revolutionsPerMinute"),
+      ),
+    formatPower: (watts) => createMeasurement(formatInteger(watts), t("units.watts")),
+    formatHeartRate: (rate) => createMeasurement(formatInteger(rate), t("units.beatsPerMinute")),
+    formatEnergy: (energy) => createMeasurement(formatInteger(energy), t("units.kilocalories")),
+    formatClock,
+    formatDuration,
+    formatDate,
+    formatMonth: (timeMs) => month.format(timeMs),
+    formatTime: (timeMs) => time.format(timeMs),
+    formatDateTime: (timeMs) => `${formatDate(timeMs)}, ${time.format(timeMs)}`,
+    formatTimeRange: ({ startMs, endMs }) => `${time.format(startMs)} – ${time.format(endMs)}`,
+  };
+}
