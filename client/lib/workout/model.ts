@@ -7,7 +7,8 @@ export const CUMULATIVE_SAMPLE_TYPES = [
   "energy", // kcal, active
   "basalEnergy", // kcal
   "totalEnergy", // kcal, active and basal; Health Connect only
-  "steps", // count
+  "steps", // count; pushes in a wheelchair
+  "swimmingStrokes", // count; Apple Health only
 ] as const;
 
 /** Each value is a reading. */

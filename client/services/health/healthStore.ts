@@ -19,12 +19,14 @@ export interface HealthAccess {
   /** "requested": the prompt was answered, and the store does not report the answer. */
   read: "notRequested" | "requested" | "granted" | "denied";
   write: "notRequested" | "granted" | "partial" | "denied";
+  /** Health Connect hides what is more than 30 days older than the first grant. Absent: false. */
+  isHistoryLimited?: boolean;
 }
 
-export type WritePermission = "workout" | "route" | SampleType;
+export type WritePermission = "workout" | "route" | "elevationGain" | SampleType;
 
 export interface WorkoutPage {
-  /** Newest first. */
+  /** Newest first. `energyKcal` and `elevationGainM` can be null here and set in `getWorkout`. */
   workouts: Workout[];
   /** Null on the last page. */
   nextPageToken: string | null;
@@ -38,6 +40,7 @@ export type RouteResult =
 
 export type HealthErrorCode =
   | "healthUnavailable"
+  /** `details.missingPermissions`, if present, lists the SampleType values that were refused. */
   | "readDenied"
   /** `details.missingPermissions` lists WritePermission values. */
   | "writeDenied"
