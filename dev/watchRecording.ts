@@ -1,19 +1,24 @@
 import type { ParsedFile } from "@/lib/formats/types";
 import type { TimeRange } from "@/lib/ranges";
-import { createTaskContext } from "@/lib/task";
 import { getCadenceFactor } from "@/lib/track/cadence";
 import { computeStepDistanceM } from "@/lib/track/distance";
-import { allocateTrack, getRecordCount, hasPosition, type Track } from "@/lib/track/model";
+import {
+  allocateTrack,
+  getRecordCount,
+  hasPosition,
+  type ActivityType,
+  type Track,
+} from "@/lib/track/model";
 import { selectRecords } from "@/lib/track/selection";
 import { computeStatistics } from "@/lib/track/statistics";
 import { sortByTime } from "@/lib/track/timeOrder";
-import type { SampleSeries, WorkoutRecording, WorkoutSamples } from "@/lib/workout/model";
+import type { SampleSeries, Workout, WorkoutRecording, WorkoutSamples } from "@/lib/workout/model";
+
+import { blockingTask } from "./blockingTask";
 
 const ENERGY_RATE_KCAL_PER_MS = 10 / 60_000;
 const ENERGY_SAMPLE_DURATION_MS = 60_000;
 const MIN_DURATION_MS = 1000;
-
-const task = createTaskContext(() => Promise.resolve());
 
 export interface WatchRecordingOptions {
   /** False gives an indoor workout with no route and no distance. */
@@ -75,10 +80,34 @@ async function extractRoute(track: Track): Promise<Track | null> {
     hasPosition(track, index),
   );
   if (indexes.length === 0) return null;
-  const points = await selectRecords(track, indexes, task);
+  const points = await selectRecords(track, indexes, blockingTask);
   const { latitude, longitude, elevationM, timeMs, segmentStartIndexes } = points;
   const emptyTrack = allocateTrack(indexes.length);
   return { ...emptyTrack, latitude, longitude, elevationM, timeMs, segmentStartIndexes };
+}
+
+/** Returns an outdoor watch workout without totals. */
+export function createWatchWorkout(
+  activityType: ActivityType,
+  bounds: TimeRange,
+  uuid = `watch-${bounds.startMs}`,
+): Workout {
+  return {
+    ...bounds,
+    uuid,
+    sourceName: "Apple Watch",
+    activityType,
+    sport: activityType,
+    isIndoor: false,
+    pauses: [],
+    laps: [],
+    distanceM: null,
+    energyKcal: null,
+    elevationGainM: null,
+    storeAttributes: {},
+    repairJobId: null,
+    originalUuid: null,
+  };
 }
 
 /** Returns the workout that a watch would have stored while `parsedFile` was recorded. */
@@ -87,14 +116,14 @@ export async function createWatchRecording(
   { hasRoute, uuid }: WatchRecordingOptions,
 ): Promise<WorkoutRecording> {
   const activityType = parsedFile.activityType ?? "other";
-  const track = await sortByTime(parsedFile.track, task);
+  const track = await sortByTime(parsedFile.track, blockingTask);
   const recordCount = getRecordCount(track);
   if (recordCount === 0) throw new Error("parsedFile.track has no record with a timestamp.");
 
   const startMs = track.timeMs[0];
   const endMs = Math.max(track.timeMs[recordCount - 1], startMs + MIN_DURATION_MS);
   const route = hasRoute ? await extractRoute(track) : null;
-  const cadenceFactor = await getCadenceFactor(track, activityType, task);
+  const cadenceFactor = await getCadenceFactor(track, activityType, blockingTask);
   const seriesByType = {
     heartRate: toSeries(listReadings(track, track.heartRate)),
     power: toSeries(listReadings(track, track.power)),
@@ -108,21 +137,12 @@ export async function createWatchRecording(
 
   return {
     workout: {
-      uuid: uuid ?? `watch-${startMs}`,
-      sourceName: "Apple Watch",
-      startMs,
-      endMs,
-      activityType,
-      sport: activityType,
+      ...createWatchWorkout(activityType, { startMs, endMs }, uuid),
       isIndoor: route === null,
-      pauses: [],
-      laps: [],
       distanceM: sumValues(samples.distance),
       energyKcal: sumValues(samples.energy),
-      elevationGainM: route && (await computeStatistics(route, activityType, task)).elevationGainM,
-      storeAttributes: {},
-      repairJobId: null,
-      originalUuid: null,
+      elevationGainM:
+        route && (await computeStatistics(route, activityType, blockingTask)).elevationGainM,
     },
     route,
     samples,

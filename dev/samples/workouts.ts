@@ -1,0 +1,54 @@
+import type { WorkoutRecording } from "@/lib/workout/model";
+
+import { createWatchRecording } from "../watchRecording";
+import type { ActivitySpec } from "./activity";
+import { getStartMs } from "./dates";
+import { addSpike, insertPause } from "./faults";
+import { DEVICES, generateTrack } from "./recording";
+
+/** A run with three spikes and no matching file. */
+export function createSpikedRun(todayMs: number): Promise<WorkoutRecording> {
+  const run: ActivitySpec = {
+    seed: 63,
+    activityType: "run",
+    shape: "loop",
+    startMs: getStartMs(todayMs, 3, "17:48:27"),
+    durationSec: 1985,
+    distanceM: 6900,
+    streetFraction: 0.8,
+    reliefM: 25,
+    intervalCount: 6,
+  };
+  let track = generateTrack(run, DEVICES.runningWatch);
+  track = addSpike(track, { startIndex: 312, endIndex: 313 }, -240);
+  track = addSpike(track, { startIndex: 940, endIndex: 944 }, 310);
+  track = addSpike(track, { startIndex: 1511, endIndex: 1512 }, 150);
+  return createWatchRecording(
+    { activityType: "run", track },
+    { hasRoute: true, uuid: "spiked-run" },
+  );
+}
+
+/** An intact hike with two pauses. */
+export async function createPausedHike(todayMs: number): Promise<WorkoutRecording> {
+  const hike: ActivitySpec = {
+    seed: 75,
+    activityType: "walk",
+    shape: "loop",
+    startMs: getStartMs(todayMs, 5, "10:05:33"),
+    durationSec: 8700,
+    distanceM: 10_400,
+    streetFraction: 0,
+    reliefM: 280,
+  };
+  const movingTrack = generateTrack(hike, { ...DEVICES.watch, intervalSec: 3 });
+  const track = insertPause(insertPause(movingTrack, 1050, 540), 1900, 1380);
+  const pauses = track.segmentStartIndexes
+    .slice(1)
+    .map((index) => ({ startMs: track.timeMs[index - 1] + 1000, endMs: track.timeMs[index] }));
+  const recording = await createWatchRecording(
+    { activityType: "walk", track },
+    { hasRoute: true, uuid: "paused-hike" },
+  );
+  return { ...recording, workout: { ...recording.workout, sport: "hike", pauses } };
+}
