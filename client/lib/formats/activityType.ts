@@ -1,11 +1,13 @@
+import lowerCase from "lodash/lowerCase";
+
 import type { ActivityType } from "../track/model";
 
-/** The first match wins. Numbers are the codes of older Strava exports. */
+/** Matched against lower-case words; the first match wins. Numbers are the codes of older Strava exports. */
 const TYPE_PATTERNS: [RegExp, ActivityType][] = [
-  [/motor|horse|swim|ski(?!p)|snow|row|paddl|kayak|canoe|skat|sail|^(other|16)$/, "other"],
-  [/run|jog|treadmill|^9$/, "run"],
-  [/rid(e|ing)|cycl|bik(e|ing)|mtb|^(1|17|18)$/, "ride"],
-  [/walk|hik(e|ing)|trek|alpine.?tour|mountaineer|^(4|10)$/, "walk"],
+  [/\b(motor|horse|swim|ski|snow|row|paddl|kayak|canoe|skat|sail)|^(other|16)$/, "other"],
+  [/run\b|running|\bjog|treadmill|^9$/, "run"],
+  [/ride\b|cycl|bik(e|ing)|\bmtb\b|^(1|17|18)$/, "ride"],
+  [/walk|hik(e|ing)|trek|alpine tour|mountaineer|^(4|10)$/, "walk"],
 ];
 
 /** The names that Runkeeper ("Running 6/1/24 7:02 am") and Strava ("Morning Ride") generate. */
@@ -14,7 +16,7 @@ const GENERATED_NAME =
 
 /** Maps a GPX `type` or a TCX or FIT sport. Returns null for text that names no known sport. */
 export function parseActivityType(text: string | undefined): ActivityType | null {
-  const normalizedText = text?.toLowerCase() ?? "";
+  const normalizedText = lowerCase(text);
   return TYPE_PATTERNS.find(([pattern]) => pattern.test(normalizedText))?.[1] ?? null;
 }
 

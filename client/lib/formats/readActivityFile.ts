@@ -34,6 +34,12 @@ async function readContent(
   batchSizeBytes?: number,
 ): Promise<FileContent> {
   switch (detectBinaryFormat(bytes)) {
+    case "fit": {
+      // Loaded on first use: the FIT profile is 440 KB of tables that launch does not need.
+      // eslint-disable-next-line @typescript-eslint/no-require-imports
+      const { readFit }: typeof import("./fit/readFit") = require("./fit/readFit");
+      return readFit(bytes, task, batchSizeBytes);
+    }
     case "image":
       throw new ImportError("imageFile", "The content is an image.");
     case "zip":
