@@ -4,7 +4,7 @@ import type { ActivityType, Track } from "./model";
 import { isSegmentStart, measureSteps, type Steps } from "./steps";
 import type { Gap, GapKind, TimeGapCause } from "./types";
 
-export const TIME_GAP_SEC = 10;
+const TIME_GAP_SEC = 10;
 export const JUMP_SPEED_MPS: Record<ActivityType, number> = {
   run: 30,
   walk: 30,
@@ -93,13 +93,18 @@ function createGap(steps: Steps, index: number, kind: GapKind): Gap {
   };
 }
 
+/** Whether a device that records normally leaves an interval of `seconds`. */
+export function isSparseInterval(steps: Steps, seconds: number): boolean {
+  return (
+    seconds <= MAX_SPARSE_INTERVAL_SEC ||
+    seconds <= MAX_SPARSE_INTERVAL_RATIO * steps.medianIntervalSec
+  );
+}
+
 function inferCause(steps: Steps, seconds: number, meters: number): TimeGapCause {
   if (!(seconds > 0)) return "stop";
   const isSlow = meters < MAX_PAUSE_SPEED_RATIO * steps.medianSpeedMps * seconds;
   if (isSlow && meters <= MAX_PAUSE_DISTANCE_M) return "stop";
-  const isSparse =
-    seconds <= MAX_SPARSE_INTERVAL_SEC ||
-    seconds <= MAX_SPARSE_INTERVAL_RATIO * steps.medianIntervalSec;
-  if (isSparse) return "sparseRecording";
+  if (isSparseInterval(steps, seconds)) return "sparseRecording";
   return meters <= STOP_RADIUS_M ? "stop" : "signalLoss";
 }
