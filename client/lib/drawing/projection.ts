@@ -96,10 +96,6 @@ export function getExtent(size: Size): number {
   return Math.max(size.width, size.height);
 }
 
-export function getPoint(projection: Projection, recordIndex: number): Point {
-  return { x: projection.x[recordIndex], y: projection.y[recordIndex] };
-}
-
 /** Returns null for a track with no position outside `spikes`. Spikes never affect the frame. */
 export async function projectTrack(
   track: Track,

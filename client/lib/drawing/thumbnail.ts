@@ -2,9 +2,9 @@ import type { IndexRange } from "../ranges";
 import type { TaskContext } from "../task";
 import type { Track } from "../track/model";
 import { findBreaks } from "./breaks";
-import { getPoint, projectTrack } from "./projection";
+import { projectTrack } from "./projection";
 import { simplifyPolyline } from "./simplify";
-import { fitViewport, toViewPoint } from "./viewport";
+import { fitViewport, locateRecord } from "./viewport";
 
 /** Side of the square view box. Stored thumbnails depend on it. */
 export const THUMBNAIL_SIZE = 200;
@@ -35,7 +35,7 @@ export async function buildThumbnail(
     task,
   );
   return Array.from(indexes, (index, position) => {
-    const { x, y } = toViewPoint(viewport, getPoint(projection, index));
+    const { x, y } = locateRecord(projection, viewport, index);
     const coordinates = `${Math.round(x)} ${Math.round(y)}`;
     // The zero-length "h0" makes a line of one point visible as a dot.
     return position === 0 || breakIndexes.has(index) ? `M${coordinates}h0` : `L${coordinates}`;

@@ -1,4 +1,4 @@
-import type { Point, Size } from "./projection";
+import type { Point, Projection, Size } from "./projection";
 
 /** A stationary recording is framed as this wide, so that GPS noise does not fill the view. */
 const MIN_FRAME_M = 40;
@@ -22,6 +22,13 @@ export function fitViewport(frameM: Size, size: Size, padding: Size): Viewport {
   };
 }
 
-export function toViewPoint({ origin, pointsPerMeter }: Viewport, pointM: Point): Point {
-  return { x: origin.x + pointM.x * pointsPerMeter, y: origin.y + pointM.y * pointsPerMeter };
+export function locateRecord(
+  { x, y }: Projection,
+  { origin, pointsPerMeter }: Viewport,
+  recordIndex: number,
+): Point {
+  return {
+    x: origin.x + x[recordIndex] * pointsPerMeter,
+    y: origin.y + y[recordIndex] * pointsPerMeter,
+  };
 }
