@@ -5,6 +5,8 @@ import { createLocalAnalyticsSink } from "./analytics/localAnalyticsSink";
 import { trackEvent } from "./analytics/trackEvent";
 import { openDatabase, type Database } from "./database/database";
 import type { PlatformServices } from "./platform";
+import type { RepairJob } from "./repair/model";
+import { recoverInterruptedJobs } from "./repair/rollback";
 import { openSettingsStore, type SettingsStore, type UnitSystem } from "./settings/settingsStore";
 
 /** A route read loads every point, so a list of rows must not start them all at once. */
@@ -19,6 +21,12 @@ export interface Services extends Pick<
   settings: SettingsStore;
   analytics: AnalyticsSink;
   routeReadQueue: Limit;
+  /** Runs file edits in call order, so that a summary always matches the stored edits. */
+  fileEditQueue: Limit;
+  /** Runs one write, rollback or undo at a time. */
+  healthWriteQueue: Limit;
+  /** The queued and running writes, by job id. */
+  activeWrites: Map<string, Promise<RepairJob>>;
   createTask(options?: TaskOptions): TaskContext;
 }
 
@@ -51,8 +59,14 @@ export async function createServices(
       analyticsSink ??
       createLocalAnalyticsSink(keyValueStore, () => settings.getSnapshot().installId),
     routeReadQueue: pLimit(MAX_CONCURRENT_ROUTE_READS),
+    fileEditQueue: pLimit(1),
+    healthWriteQueue: pLimit(1),
+    activeWrites: new Map(),
     createTask: (options) => createTaskContext(platform.yieldToEventLoop, options),
   };
+  // The app can stop between turning analytics off and clearing the queue.
+  if (!settings.getSnapshot().analyticsEnabled) await services.analytics.clear();
+  await recoverInterruptedJobs(services);
   trackEvent(services, "appOpened");
   return services;
 }

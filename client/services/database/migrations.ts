@@ -67,7 +67,7 @@ export const MIGRATIONS: readonly string[] = [
     subject TEXT,
     thumbnail TEXT,
     warnings TEXT NOT NULL,
-    targetFingerprint TEXT,
+    previewFingerprint TEXT,
     resultSummary TEXT,
     resultWorkoutUuid TEXT,
     error TEXT,

@@ -1,3 +1,4 @@
+import { trackEvent } from "../analytics/trackEvent";
 import type { Services } from "../services";
 import type { Settings } from "./settingsStore";
 
@@ -6,4 +7,5 @@ export type SettingsChanges = Partial<Omit<Settings, "installId">>;
 export async function updateSettings(services: Services, changes: SettingsChanges): Promise<void> {
   await services.settings.save(changes);
   if (changes.analyticsEnabled === false) await services.analytics.clear();
+  if (changes.onboardingDone) trackEvent(services, "onboardingCompleted");
 }

@@ -1,0 +1,74 @@
+import { getDurationSec, getOverlapSec } from "@/lib/ranges";
+import type { ReadyRepair } from "@/lib/repair/types";
+import type { TaskOptions } from "@/lib/task";
+import type { Workout, WorkoutDraft } from "@/lib/workout/model";
+import { selectJob, selectJobsByState } from "../database/jobTable";
+import { HealthError } from "../health/healthStore";
+import type { Services } from "../services";
+import { getNearbyPeriod, readAllWorkouts } from "../workouts/listWorkouts";
+import { RepairError, type RepairJob, type WriteConflict } from "./model";
+import { computeFingerprint, planRepair } from "./planRepair";
+
+/** Two workouts that share more than this part of the shorter one are the same activity. */
+const DUPLICATE_OVERLAP_FRACTION = 0.5;
+
+/** Returns why `writeRepairJob` would refuse the previewed job, or null. Changes nothing. */
+export async function findWriteConflict(
+  services: Services,
+  jobId: string,
+  options?: TaskOptions,
+): Promise<WriteConflict | null> {
+  const outcome = await checkWrite(services, await selectJob(services.database, jobId), options);
+  return typeof outcome === "string" ? outcome : null;
+}
+
+/** Returns the plan that Preview showed, or the conflict. Rejects with `repairBlocked`. */
+export async function checkWrite(
+  services: Services,
+  job: RepairJob,
+  options?: TaskOptions,
+): Promise<ReadyRepair | WriteConflict> {
+  const { targetWorkoutUuid } = job;
+  if (targetWorkoutUuid !== null && !(await services.healthStore.getWorkout(targetWorkoutUuid))) {
+    return "targetDeleted";
+  }
+  const planned = await planRepair(services, job, options);
+  if (computeFingerprint(planned) !== job.previewFingerprint) return "targetChanged";
+
+  const { plan } = planned;
+  if (plan.status === "blocked") {
+    throw new RepairError("repairBlocked", `Job ${job.id} is blocked by ${plan.blocker}.`, {
+      details: { blocker: plan.blocker },
+    });
+  }
+  const candidates = await readNearbyWorkouts(services, plan.draft);
+  return candidates.some((workout) => isDuplicate(workout, plan.draft))
+    ? "replacementExists"
+    : plan;
+}
+
+function isDuplicate(workout: Workout, draft: WorkoutDraft): boolean {
+  if (workout.repairJobId === null || workout.repairJobId === draft.repairJobId) return false;
+  if (draft.originalUuid !== null) return workout.originalUuid === draft.originalUuid;
+  const shorterDurationSec = Math.min(getDurationSec(workout), getDurationSec(draft));
+  return getOverlapSec(workout, draft) > shorterDurationSec * DUPLICATE_OVERLAP_FRACTION;
+}
+
+/** A workout from a file can be written without read access, so the job history is asked too. */
+async function readNearbyWorkouts(services: Services, draft: WorkoutDraft): Promise<Workout[]> {
+  const { healthStore, database } = services;
+  const period = getNearbyPeriod(draft);
+  const workouts = await readAllWorkouts(healthStore, period, services.createTask()).catch(
+    (error: unknown): Workout[] => {
+      if (error instanceof HealthError && error.code === "readDenied") return [];
+      throw error;
+    },
+  );
+  for (const { resultSummary, resultWorkoutUuid } of await selectJobsByState(database, "written")) {
+    if (resultSummary && resultWorkoutUuid && getOverlapSec(resultSummary, draft) > 0) {
+      const workout = await healthStore.getWorkout(resultWorkoutUuid);
+      if (workout) workouts.push(workout);
+    }
+  }
+  return workouts;
+}

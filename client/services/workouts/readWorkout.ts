@@ -1,0 +1,74 @@
+import type { TaskContext, TaskOptions } from "@/lib/task";
+import type { Track } from "@/lib/track/model";
+import {
+  SAMPLE_TYPES,
+  type SampleSeries,
+  type Workout,
+  type WorkoutRecording,
+  type WorkoutSamples,
+} from "@/lib/workout/model";
+import { HealthError, type HealthStore } from "../health/healthStore";
+import { RepairError } from "../repair/model";
+import type { Services } from "../services";
+import { cacheWorkouts } from "./listWorkouts";
+import type { WorkoutListItem } from "./model";
+import { analyzeRoute, type AnalyzedRoute } from "./routeSummary";
+
+export interface WorkoutDetails extends Omit<WorkoutListItem, "routeSummary">, AnalyzedRoute {
+  heartRate: SampleSeries | null;
+}
+
+/** Rejects with `workoutNotFound` for an unknown `uuid`. */
+export async function getWorkout(services: Services, uuid: string): Promise<Workout> {
+  const workout = await services.healthStore.getWorkout(uuid);
+  if (!workout) throw new HealthError("workoutNotFound", `No workout has uuid ${uuid}.`);
+  return workout;
+}
+
+/** Loads what Workout Detail shows. A route that needs consent is a status, not an error. */
+export async function loadWorkoutDetails(
+  services: Services,
+  uuid: string,
+  options?: TaskOptions,
+): Promise<WorkoutDetails> {
+  const task = services.createTask(options);
+  const [item] = await cacheWorkouts(services, [await getWorkout(services, uuid)]);
+  return {
+    ...item,
+    ...(await analyzeRoute(services, item.workout, task)),
+    heartRate: await services.healthStore.getSamples(uuid, "heartRate", task),
+  };
+}
+
+/** Rejects if any part cannot be read, because a replacement built without it would lose data. */
+export async function loadRecording(
+  services: Services,
+  uuid: string,
+  options?: TaskOptions,
+): Promise<WorkoutRecording> {
+  const task = services.createTask(options);
+  const workout = await getWorkout(services, uuid);
+  const route = await readRoute(services.healthStore, uuid, task);
+  const samples: WorkoutSamples = {};
+  for (const type of SAMPLE_TYPES) {
+    await task.yieldIfDue();
+    const series = await services.healthStore.getSamples(uuid, type, task);
+    if (series) samples[type] = series;
+  }
+  return { workout, route, samples };
+}
+
+/** Returns null for a workout without a route. Rejects with `routeConsentRequired`. */
+export async function readRoute(
+  healthStore: HealthStore,
+  uuid: string,
+  task: TaskContext,
+): Promise<Track | null> {
+  const route = await healthStore.getRoute(uuid, task);
+  if (route.status === "consentRequired") {
+    throw new RepairError("routeConsentRequired", `The route of workout ${uuid} needs consent.`, {
+      details: { uuid },
+    });
+  }
+  return route.status === "available" ? route.track : null;
+}
