@@ -38,11 +38,12 @@ export interface Course {
 
 function createLoopWaypoints(random: Random): Point[] {
   const count = Math.floor(random.getUniform(8, 12));
-  const stretch = random.getUniform(1.3, 2.1);
+  const stretch = random.getUniform(1.2, 1.9);
+  const curvature = random.getUniform(0.5, 1.3);
   const waypoints = times(count, (index) => {
     const angleRad = ((index + random.getUniform(-0.3, 0.3)) / count) * 2 * Math.PI;
     const { x, y } = rotatePoint({ x: random.getUniform(0.4, 1.2), y: 0 }, angleRad);
-    return { x: x * stretch, y };
+    return { x: x * stretch, y: y + curvature * x * x };
   });
   return [...waypoints, waypoints[0]];
 }
@@ -62,11 +63,11 @@ function createOutboundWaypoints(random: Random): Point[] {
 /** Right-angled turns on a grid that is rotated by `gridAngleRad`. */
 function createStreetLeg(start: Point, end: Point, gridAngleRad: number, random: Random): Point[] {
   const span = rotatePoint({ x: end.x - start.x, y: end.y - start.y }, -gridAngleRad);
-  const blockCount = Math.floor(random.getUniform(2, 5));
+  const blockCount = random.getElement([1, 2, 2, 3]);
   const corners = [{ x: 0, y: 0 }];
   for (let block = 1; block <= blockCount; block++) {
     const getFraction = (): number =>
-      block === blockCount ? 1 : (block + random.getUniform(-0.4, 0.4)) / blockCount;
+      block === blockCount ? 1 : (block + random.getUniform(-0.9, 0.9)) / blockCount;
     const x = span.x * getFraction();
     corners.push({ x, y: corners[corners.length - 1].y }, { x, y: span.y * getFraction() });
   }

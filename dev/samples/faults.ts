@@ -4,17 +4,22 @@ import type { Track } from "@/lib/track/model";
 import { selectRecords } from "@/lib/track/selection";
 
 import { blockingTask } from "../blockingTask";
+import type { Point } from "./geometry";
+import { METERS_PER_DEGREE_EAST } from "./recording";
 
 function contains({ startIndex, endIndex }: IndexRange, index: number): boolean {
   return index >= startIndex && index < endIndex;
 }
 
-/** Moves the points of `range` north by `northM`. */
-export function addSpike(track: Track, range: IndexRange, northM: number): Track {
-  const latitude = track.latitude.map((value, index) =>
-    contains(range, index) ? value + northM / METERS_PER_DEGREE : value,
-  );
-  return { ...track, latitude };
+/** Moves the points of `range` by `offset`. */
+export function addSpike(track: Track, range: IndexRange, offset: Point): Track {
+  const shift = (column: Float64Array, degrees: number): Float64Array =>
+    column.map((value, index) => (contains(range, index) ? value + degrees : value));
+  return {
+    ...track,
+    latitude: shift(track.latitude, offset.y / METERS_PER_DEGREE),
+    longitude: shift(track.longitude, offset.x / METERS_PER_DEGREE_EAST),
+  };
 }
 
 /** Removes the positions of `range` and keeps its sensor values, as a watch without GPS does. */

@@ -7,7 +7,7 @@ import { createSampleFile, type SampleFile } from "./sampleFile";
 /** "Ridge trail": three segments, one spike and one dropout. */
 export async function createBrokenFile(todayMs: number): Promise<SampleFile> {
   const run: ActivitySpec = {
-    seed: 42,
+    seed: 60,
     activityType: "run",
     shape: "loop",
     startMs: getStartMs(todayMs, 4, "09:41:18"),
@@ -17,7 +17,7 @@ export async function createBrokenFile(todayMs: number): Promise<SampleFile> {
     reliefM: 190,
   };
   let track = generateTrack(run, DEVICES.runningWatch);
-  track = addSpike(track, { startIndex: 1130, endIndex: 1132 }, 420);
+  track = addSpike(track, { startIndex: 1130, endIndex: 1132 }, { x: -330, y: 260 });
   track = insertPause(insertPause(track, 1720, 210), 3550, 95);
   track = await removeRecords(track, { startIndex: 2380, endIndex: 2790 });
   return createSampleFile("Ridge trail", "run", track);
@@ -26,13 +26,13 @@ export async function createBrokenFile(todayMs: number): Promise<SampleFile> {
 /** "Club ride": every sensor and no fault. */
 export function createIntactFile(todayMs: number): Promise<SampleFile> {
   const ride: ActivitySpec = {
-    seed: 58,
+    seed: 64,
     activityType: "ride",
     shape: "loop",
     startMs: getStartMs(todayMs, 6, "08:30:52"),
     durationSec: 6120,
     distanceM: 47_100,
-    streetFraction: 0.2,
+    streetFraction: 0,
     reliefM: 120,
   };
   return createSampleFile("Club ride", "ride", generateTrack(ride, DEVICES.bikeComputer));

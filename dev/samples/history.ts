@@ -17,7 +17,7 @@ const ACTIVITY_PROFILES = {
     maxDistanceM: 55_000,
     speedMps: 7.5,
     kcalPerSec: 0.17,
-    streets: 0.15,
+    streets: 0,
   },
   walk: { minDistanceM: 2000, maxDistanceM: 6000, speedMps: 1.4, kcalPerSec: 0.07, streets: 0.7 },
 };

@@ -23,7 +23,7 @@ export async function createIndoorRidePair(
   clockErrorSec: number = TRAINER_CLOCK_ERROR_SEC,
 ): Promise<SamplePair> {
   const ride: ActivitySpec = {
-    seed: 11,
+    seed: 48,
     activityType: "ride",
     shape: "loop",
     startMs: getStartMs(todayMs, 1, "18:32:10"),
@@ -65,8 +65,8 @@ export async function createBrokenRunPair(todayMs: number): Promise<SamplePair> 
   });
   let watchTrack = generateTrack(run, DEVICES.runningWatch);
   watchTrack = removePositions(watchTrack, { startIndex: 708, endIndex: 1113 });
-  watchTrack = addSpike(watchTrack, { startIndex: 1652, endIndex: 1654 }, 355);
-  watchTrack = addSpike(watchTrack, { startIndex: 2410, endIndex: 2411 }, -190);
+  watchTrack = addSpike(watchTrack, { startIndex: 1652, endIndex: 1654 }, { x: 210, y: 290 });
+  watchTrack = addSpike(watchTrack, { startIndex: 2410, endIndex: 2411 }, { x: -120, y: -150 });
   return {
     file: await createSampleFile("Harbour loop", "run", phoneTrack),
     recording: await createWatchRecording(

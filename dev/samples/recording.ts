@@ -7,7 +7,8 @@ import { simulateActivity, type ActivitySpec } from "./activity";
 import { createDrift, createRandom } from "./random";
 
 const ORIGIN = { latitude: 55.86, longitude: -3.52 };
-const METERS_PER_DEGREE_EAST = METERS_PER_DEGREE * Math.cos(ORIGIN.latitude * RADIANS_PER_DEGREE);
+export const METERS_PER_DEGREE_EAST =
+  METERS_PER_DEGREE * Math.cos(ORIGIN.latitude * RADIANS_PER_DEGREE);
 const GPS_CORRELATION_SEC = 60;
 
 export interface DeviceSpec {
@@ -29,7 +30,7 @@ export const DEVICES = {
     sensors: ["heartRate", "cadence", "power"],
   },
   indoorTrainer: { seed: 5, intervalSec: 1, gpsErrorM: 0, sensors: ["cadence", "power"] },
-  routePlanner: { seed: 6, intervalSec: 8, gpsErrorM: 0, sensors: [] },
+  routePlanner: { seed: 6, intervalSec: 4, gpsErrorM: 0, sensors: [] },
 } satisfies Record<string, DeviceSpec>;
 
 /** Returns what `device` records of the activity. Equal arguments give equal tracks. */

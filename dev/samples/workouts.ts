@@ -9,20 +9,20 @@ import { DEVICES, generateTrack } from "./recording";
 /** A run with three spikes and no matching file. */
 export function createSpikedRun(todayMs: number): Promise<WorkoutRecording> {
   const run: ActivitySpec = {
-    seed: 63,
+    seed: 83,
     activityType: "run",
     shape: "loop",
     startMs: getStartMs(todayMs, 3, "17:48:27"),
     durationSec: 1985,
     distanceM: 6900,
-    streetFraction: 0.8,
+    streetFraction: 0.6,
     reliefM: 25,
     intervalCount: 6,
   };
   let track = generateTrack(run, DEVICES.runningWatch);
-  track = addSpike(track, { startIndex: 312, endIndex: 313 }, -240);
-  track = addSpike(track, { startIndex: 940, endIndex: 944 }, 310);
-  track = addSpike(track, { startIndex: 1511, endIndex: 1512 }, 150);
+  track = addSpike(track, { startIndex: 312, endIndex: 313 }, { x: 130, y: -200 });
+  track = addSpike(track, { startIndex: 940, endIndex: 944 }, { x: -250, y: 180 });
+  track = addSpike(track, { startIndex: 1511, endIndex: 1512 }, { x: 110, y: 100 });
   return createWatchRecording(
     { activityType: "run", track },
     { hasRoute: true, uuid: "spiked-run" },
@@ -32,7 +32,7 @@ export function createSpikedRun(todayMs: number): Promise<WorkoutRecording> {
 /** An intact hike with two pauses. */
 export async function createPausedHike(todayMs: number): Promise<WorkoutRecording> {
   const hike: ActivitySpec = {
-    seed: 75,
+    seed: 68,
     activityType: "walk",
     shape: "loop",
     startMs: getStartMs(todayMs, 5, "10:05:33"),
