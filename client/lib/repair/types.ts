@@ -24,6 +24,12 @@ export type Metric = (typeof METRICS)[number];
 export type MetricSource = "gpx" | "workout" | "none";
 export type MetricSources = Record<Metric, MetricSource>;
 
+/** Why a metric cannot be taken from a source. */
+export type SourceBlocker = "fixedByMode" | "missingInFile" | "missingInWorkout" | "fileHasNoTimes";
+
+/** Null for a source that the metric can take. */
+export type SourceBlockers = Record<Metric, Record<MetricSource, SourceBlocker | null>>;
+
 export const MAX_OFFSET_SEC = 3600;
 
 export interface RepairOptions {
@@ -65,6 +71,7 @@ export type RepairBlocker =
   | "fileIsEmpty"
   | "workoutHasNoRoute"
   | "noGapsToFill"
+  | "fileDoesNotCoverGaps"
   | "noSpikesFound";
 
 /** Something that makes the result doubtful or incomplete. */
@@ -80,6 +87,8 @@ export type RepairWarning =
 export type RepairNote =
   | { code: "clippedPoints"; count: number }
   | { code: "pausedPoints"; count: number }
+  /** Points of a timed recording that have no time, or the time of another point. */
+  | { code: "untimedPoints"; count: number }
   | { code: "removedSpikes"; count: number }
   | { code: "filledGaps"; count: number }
   | { code: "estimatedTimes" }
@@ -123,12 +132,42 @@ export interface ReadyRepair {
 
 export type RepairPlan = BlockedRepair | ReadyRepair;
 
+export interface ModeAssessment {
+  /** Null if the mode is possible. Overlap is not checked, because the offset changes it. */
+  blocker: RepairBlocker | null;
+  /** The mode's defaults, adapted to what the file and the workout contain. */
+  defaultMetricSources: MetricSources;
+  sourceBlockers: SourceBlockers;
+}
+
+export interface SourceAssessment {
+  recommendedMode: RepairMode;
+  modes: Record<RepairMode, ModeAssessment>;
+  /** Before any offset. Null without a file or for a file without times. */
+  fileRange: TimeRange | null;
+}
+
 export type AlignmentEvidence =
   "position" | "heartRate" | "power" | "cadence" | "speed" | "powerAgainstHeartRate" | "overlap";
 
 export interface Alignment {
   offsetSec: number;
   evidence: AlignmentEvidence;
+}
+
+/** Evenly spaced values, NaN where there is no reading. */
+export interface OverlaySeries {
+  metric: "heartRate" | "power" | "cadence" | "speed";
+  /** The time of the first value. */
+  startMs: number;
+  stepMs: number;
+  values: number[];
+}
+
+/** The file's times include the time zone shift; the offset is still to be added. */
+export interface AlignmentOverlay {
+  file: OverlaySeries;
+  workout: OverlaySeries;
 }
 
 export type RepairJobState = "draft" | "previewed" | "writing" | "written" | "failed";

@@ -101,3 +101,8 @@ export function getActiveDurationSec(workout: TimeRange & { pauses: TimeRange[] 
   const pausedMs = workout.pauses.reduce((sum, pause) => sum + pause.endMs - pause.startMs, 0);
   return (workout.endMs - workout.startMs - pausedMs) / 1000;
 }
+
+/** On foot, cadence is in steps per minute and is stored as `steps`. */
+export function isOnFoot(activityType: ActivityType): boolean {
+  return activityType === "run" || activityType === "walk";
+}

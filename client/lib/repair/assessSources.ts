@@ -1,0 +1,102 @@
+import type { TaskContext } from "../task";
+import { getRecordCount } from "../track/model";
+import { createActiveClock } from "../workout/activeClock";
+import type { WorkoutRecording } from "../workout/model";
+import { findRouteGaps } from "./gaps/routeGaps";
+import {
+  findSourceBlockers,
+  getPreferredMetricSources,
+  resolveMetricSources,
+} from "./metricSources";
+import { getFileOverrunSec } from "./overlap";
+import { prepareFile, prepareTrack } from "./prepareTrack";
+import { selectPoints } from "./records";
+import { findContentBlocker, findContents, type SourceContents } from "./sourceContents";
+import {
+  REPAIR_MODES,
+  type ModeAssessment,
+  type RepairBlocker,
+  type RepairMode,
+  type RepairSources,
+  type SourceAssessment,
+} from "./types";
+
+const AS_RECORDED = { offsetSec: 0, timeZoneShiftSec: 0, shouldRemoveSpikes: false };
+const FILE_SENSORS = ["power", "cadence", "heartRate"] as const;
+
+interface RouteDefects {
+  hasSpikes: boolean;
+  hasSignalLoss: boolean;
+  /** Includes stops, which a file may show to be unrecorded loops. */
+  hasGaps: boolean;
+}
+
+/** Tells Repair Setup what the chosen file and workout allow. Either may be missing. */
+export async function assessSources(
+  sources: RepairSources,
+  task: TaskContext,
+): Promise<SourceAssessment> {
+  const { recording } = sources;
+  const file = await prepareFile(sources, AS_RECORDED, task);
+  const fileRange = file?.timeRange ?? null;
+  const contents = await findContents(file, recording, task);
+  const defects = await findRouteDefects(recording, task);
+  const hasOverrun = Boolean(
+    fileRange && recording && getFileOverrunSec(fileRange, recording.workout),
+  );
+  const defectBlockers: Partial<Record<RepairMode, RepairBlocker | null>> = {
+    fillGaps: defects.hasGaps || hasOverrun ? null : "noGapsToFill",
+    removeSpikes: defects.hasSpikes ? null : "noSpikesFound",
+  };
+
+  const assessMode = (mode: RepairMode): ModeAssessment => {
+    const sourceBlockers = findSourceBlockers(mode, contents);
+    return {
+      blocker: findContentBlocker(mode, contents) ?? defectBlockers[mode] ?? null,
+      defaultMetricSources: resolveMetricSources(getPreferredMetricSources(mode), sourceBlockers),
+      sourceBlockers,
+    };
+  };
+  const modes = Object.fromEntries(REPAIR_MODES.map((mode) => [mode, assessMode(mode)]));
+  return {
+    recommendedMode: recommendMode(contents, defects),
+    modes: modes as SourceAssessment["modes"],
+    fileRange,
+  };
+}
+
+async function findRouteDefects(
+  recording: WorkoutRecording | null,
+  task: TaskContext,
+): Promise<RouteDefects> {
+  if (!recording?.route) return { hasSpikes: false, hasSignalLoss: false, hasGaps: false };
+  const { activityType } = recording.workout;
+  const preparation = { activityType, shouldRemoveSpikes: true, shiftSec: 0 };
+  const { track, removedSpikes } = await prepareTrack(recording.route, preparation, task);
+  const points = await selectPoints(track, task);
+  const clock = createActiveClock(recording.workout);
+  const gaps =
+    getRecordCount(points) > 0 ? await findRouteGaps(points, activityType, clock, task) : [];
+  return {
+    hasSpikes: removedSpikes.length > 0,
+    hasSignalLoss: gaps.some((gap) => gap.isSignalLoss),
+    hasGaps: gaps.length > 0,
+  };
+}
+
+/** Prefers the mode that changes least. Without a file, assumes that a suitable one is chosen next. */
+function recommendMode(
+  { file, workoutMetrics }: SourceContents,
+  defects: RouteDefects,
+): RepairMode {
+  if (!workoutMetrics) return file ? "newFromGpx" : "merge";
+  if (!file && defects.hasSpikes) return "removeSpikes";
+  if (file && !file.metrics.route) return "merge";
+  if (defects.hasSignalLoss) return "fillGaps";
+  if (file && !file.hasTimes) return "replaceRoute";
+  const addsSensor = FILE_SENSORS.some(
+    (metric) => file?.metrics[metric] && !workoutMetrics[metric],
+  );
+  if (!workoutMetrics.route || addsSensor) return "merge";
+  return "replaceRoute";
+}

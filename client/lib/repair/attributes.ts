@@ -1,0 +1,77 @@
+import sortBy from "lodash/sortBy";
+import union from "lodash/union";
+
+import type { TimeRange } from "../ranges";
+import type { TaskContext } from "../task";
+import { findGaps } from "../track/gaps";
+import type { ActivityType, Track } from "../track/model";
+import type { Workout, WorkoutAttributes } from "../workout/model";
+import { countPoints, getSortedTimeRange } from "./records";
+
+export function copyAttributes(workout: Workout): WorkoutAttributes {
+  const { uuid, sourceName, repairJobId, originalUuid, ...attributes } = workout;
+  return attributes;
+}
+
+/** `track` is sorted by time. The totals are left for the samples to set. */
+export async function createFileAttributes(
+  track: Track,
+  activityType: ActivityType,
+  task: TaskContext,
+): Promise<WorkoutAttributes> {
+  return {
+    ...getSortedTimeRange(track),
+    activityType,
+    sport: activityType,
+    isIndoor: (await countPoints(track, task)) === 0,
+    pauses: await findPauses(track, activityType, task),
+    laps: [],
+    distanceM: null,
+    energyKcal: null,
+    elevationGainM: null,
+    storeAttributes: null,
+  };
+}
+
+/** Widens the bounds to the file's, with the file's pauses in the added parts. */
+export function extendAttributes(
+  original: WorkoutAttributes,
+  file: WorkoutAttributes,
+): WorkoutAttributes {
+  const startMs = Math.min(original.startMs, file.startMs);
+  const endMs = Math.max(original.endMs, file.endMs);
+  const pauses = [
+    intersectRanges(file.pauses, { startMs, endMs: original.startMs }),
+    original.pauses,
+    intersectRanges(file.pauses, { startMs: original.endMs, endMs }),
+  ].flat();
+  return { ...original, startMs, endMs, pauses };
+}
+
+/** Returns the non-empty parts of `ranges` that are within `bounds`. */
+export function intersectRanges(ranges: TimeRange[], bounds: TimeRange): TimeRange[] {
+  return ranges
+    .map(({ startMs, endMs }) => ({
+      startMs: Math.max(startMs, bounds.startMs),
+      endMs: Math.min(endMs, bounds.endMs),
+    }))
+    .filter(({ startMs, endMs }) => startMs < endMs);
+}
+
+/** Stops and segment breaks. A stop during which sensors kept recording is not a pause. */
+async function findPauses(
+  track: Track,
+  activityType: ActivityType,
+  task: TaskContext,
+): Promise<TimeRange[]> {
+  const gaps = await findGaps(track, activityType, task);
+  const stops = gaps.filter((gap) => gap.cause === "stop" && gap.toIndex === gap.fromIndex + 1);
+  const resumeIndexes = union(
+    stops.map((stop) => stop.toIndex),
+    track.segmentStartIndexes.slice(1),
+  );
+  return sortBy(resumeIndexes).map((index) => ({
+    startMs: track.timeMs[index - 1],
+    endMs: track.timeMs[index],
+  }));
+}

@@ -1,0 +1,83 @@
+import sumBy from "lodash/sumBy";
+
+import { getRecordCount } from "../track/model";
+import { isOnFoot, type WorkoutDraft } from "../workout/model";
+import type { Route } from "./buildRoutes";
+import type { RepairContext } from "./context";
+import type { RepairFile, RepairNote, RepairTimelines, RepairWarning } from "./types";
+
+const MIN_OVERLAP_FRACTION = 0.5;
+/** Two healthy GPS recordings of one activity differ by up to about 2%. */
+const DISTANCE_TOLERANCE = 0.03;
+/** A plan cuts corners and omits small detours. */
+const ROUTE_LENGTH_TOLERANCE = 0.1;
+
+export function findSourceWarnings(
+  { attributes }: RepairContext,
+  file: RepairFile | null,
+  { file: fileRange, overlapFraction }: RepairTimelines,
+): RepairWarning[] {
+  const warnings: RepairWarning[] = [];
+  if (overlapFraction !== null && overlapFraction < MIN_OVERLAP_FRACTION) {
+    warnings.push({ code: "lowOverlap", overlapFraction });
+  }
+  // A planned route rarely states an activity, and a run is easily saved as a walk.
+  if (file && fileRange) {
+    const types = [file.activityType, attributes.activityType];
+    if (types.includes("ride") && types.some(isOnFoot)) {
+      warnings.push({ code: "activityTypeMismatch", fileActivityType: file.activityType });
+    }
+  }
+  return warnings;
+}
+
+export function findRouteWarnings(
+  { options, recording }: RepairContext,
+  route: Route,
+  routeDistanceM: number,
+  draft: WorkoutDraft,
+): RepairWarning[] {
+  const { mode, metricSources } = options;
+  const warnings: RepairWarning[] = [];
+  if (route.unfilledCount > 0) warnings.push({ code: "unfilledGaps", count: route.unfilledCount });
+  const workoutDistanceM = recording?.workout.distanceM;
+  if (!workoutDistanceM || !draft.route) return warnings;
+
+  const isPlanOff =
+    mode === "replaceRoute" &&
+    route.hasEstimatedTimes &&
+    Math.abs(routeDistanceM / workoutDistanceM - 1) > ROUTE_LENGTH_TOLERANCE;
+  // A route with dropouts is shorter than the watch's distance by more than its spikes explain.
+  const spikeDistanceM = sumBy(route.removedSpikes, (spike) => spike.addedDistanceM);
+  const isRouteIncomplete =
+    mode === "removeSpikes" &&
+    metricSources.distance === "gpx" &&
+    routeDistanceM < (workoutDistanceM - spikeDistanceM) * (1 - DISTANCE_TOLERANCE);
+  if (isPlanOff || isRouteIncomplete) {
+    warnings.push({ code: "routeLengthMismatch", routeDistanceM, workoutDistanceM });
+  }
+
+  const isRouteChanged = mode !== "merge" || metricSources.route === "gpx";
+  const keptDistanceM =
+    metricSources.distance === "workout" && isRouteChanged ? draft.distanceM : null;
+  if (keptDistanceM && Math.abs(routeDistanceM / keptDistanceM - 1) > DISTANCE_TOLERANCE) {
+    warnings.push({ code: "distanceMismatch", routeDistanceM, workoutDistanceM: keptDistanceM });
+  }
+  return warnings;
+}
+
+export function listNotes(route: Route, draft: WorkoutDraft): RepairNote[] {
+  const countedNotes = [
+    { code: "filledGaps", count: route.filledTimeRanges.length },
+    { code: "removedSpikes", count: route.removedSpikes.length },
+    { code: "clippedPoints", count: route.clippedCount },
+    { code: "pausedPoints", count: route.pausedCount },
+    { code: "untimedPoints", count: route.untimedCount },
+  ] as const;
+  const notes: RepairNote[] = countedNotes.filter(({ count }) => count > 0);
+  if (route.hasEstimatedTimes) notes.push({ code: "estimatedTimes" });
+  if (draft.route && getRecordCount(draft.route) < getRecordCount(route.points)) {
+    notes.push({ code: "reducedRoute", pointCount: getRecordCount(draft.route) });
+  }
+  return notes;
+}

@@ -1,0 +1,150 @@
+import type { TimeRange } from "../../ranges";
+import type { TaskContext } from "../../task";
+import type { Track } from "../../track/model";
+import type { WorkoutRecording } from "../../workout/model";
+import { mapSeries } from "../../workout/series";
+import { buildReadings } from "../fileSamples";
+import { wrapLongitude } from "../localPlane";
+import { prepareFile } from "../prepareTrack";
+import { MAX_OFFSET_SEC, type AlignmentEvidence, type RepairSources } from "../types";
+import { modelHeartRateResponse, removeTrend, smoothSignal } from "./filters";
+import {
+  createCorrelationFit,
+  createPositionFit,
+  type MeasureFit,
+  type PositionSignal,
+} from "./fit";
+import type { SearchLimits } from "./searchOffset";
+import { readFileSeries, readWorkoutSeries, resampleToSeconds, type SignalMetric } from "./signals";
+
+/** Bounds the memory of the signals; a longer workout is matched on its first part. */
+const MAX_WINDOW_MS = 48 * 3_600_000;
+const TREND_RADIUS_SEC = 150;
+/** Keeps a peak wide enough for the coarse search. */
+const SMOOTHING_RADIUS_SEC = 4;
+
+interface EvidenceKind extends SearchLimits {
+  evidence: AlignmentEvidence;
+  /** What is correlated and drawn. Positions are drawn as speed. */
+  fileMetric: SignalMetric;
+  workoutMetric: SignalMetric;
+}
+
+function defineShared(metric: SignalMetric, sensorDelaySec: number): EvidenceKind {
+  return {
+    evidence: metric,
+    fileMetric: metric,
+    workoutMetric: metric,
+    maxResidual: 0.7,
+    sensorDelaySec,
+  };
+}
+
+/** Most precise first. */
+export const EVIDENCE_KINDS: EvidenceKind[] = [
+  { ...defineShared("speed", 2), evidence: "position", maxResidual: 0.15 },
+  defineShared("power", 2),
+  defineShared("heartRate", 2),
+  defineShared("cadence", 5),
+  defineShared("speed", 5),
+  {
+    ...defineShared("power", 20),
+    evidence: "powerAgainstHeartRate",
+    workoutMetric: "heartRate",
+    maxResidual: 0.8,
+  },
+];
+
+/** A timed file and a workout, with the windows over which their signals are compared. */
+export interface AlignmentPair {
+  track: Track;
+  fileRange: TimeRange;
+  recording: WorkoutRecording;
+  fileWindow: TimeRange;
+  workoutWindow: TimeRange;
+}
+
+/** Returns null if a source is missing or the file has no times. */
+export async function createAlignmentPair(
+  sources: RepairSources,
+  timeZoneShiftSec: number,
+  task: TaskContext,
+): Promise<AlignmentPair | null> {
+  const { recording } = sources;
+  const file = await prepareFile(
+    sources,
+    { offsetSec: 0, timeZoneShiftSec, shouldRemoveSpikes: false },
+    task,
+  );
+  if (!file?.timeRange || !recording) return null;
+  const { startMs } = recording.workout;
+  const endMs = Math.min(recording.workout.endMs, startMs + MAX_WINDOW_MS);
+  const marginMs = MAX_OFFSET_SEC * 1000;
+  return {
+    track: file.track,
+    fileRange: file.timeRange,
+    recording,
+    fileWindow: { startMs: startMs - marginMs, endMs: endMs + marginMs },
+    workoutWindow: { startMs, endMs },
+  };
+}
+
+/** Returns one value a second over each source's window, or null if a source lacks its metric. */
+export async function readSignals(
+  { track, recording, fileWindow, workoutWindow }: AlignmentPair,
+  { fileMetric, workoutMetric }: EvidenceKind,
+  task: TaskContext,
+): Promise<{ file: Float64Array; workout: Float64Array } | null> {
+  const workoutSeries = await readWorkoutSeries(recording, workoutMetric, task);
+  const fileSeries = workoutSeries && (await readFileSeries(track, fileMetric, task));
+  if (!workoutSeries || !fileSeries) return null;
+  return {
+    file: await resampleToSeconds(fileSeries, fileWindow, task),
+    workout: await resampleToSeconds(workoutSeries, workoutWindow, task),
+  };
+}
+
+/** Returns null if a source lacks what `kind` compares. */
+export async function createFit(
+  pair: AlignmentPair,
+  kind: EvidenceKind,
+  task: TaskContext,
+): Promise<MeasureFit | null> {
+  if (kind.evidence === "position") return createRouteFit(pair, task);
+  const signals = await readSignals(pair, kind, task);
+  if (!signals) return null;
+  const isModeled = kind.evidence === "powerAgainstHeartRate";
+  const fileSignal = isModeled ? await modelHeartRateResponse(signals.file, task) : signals.file;
+  const filterSignal = async (signal: Float64Array): Promise<Float64Array> =>
+    removeTrend(await smoothSignal(signal, SMOOTHING_RADIUS_SEC, task), TREND_RADIUS_SEC, task);
+  return createCorrelationFit(await filterSignal(fileSignal), await filterSignal(signals.workout));
+}
+
+async function createRouteFit(
+  { track, recording: { route }, fileWindow, workoutWindow }: AlignmentPair,
+  task: TaskContext,
+): Promise<MeasureFit | null> {
+  if (!route) return null;
+  // The first fix of a route is the one most likely to be wrong.
+  const originIndex = Math.floor(route.timeMs.length / 2);
+  const readPositions = async (
+    source: Track,
+    window: TimeRange,
+  ): Promise<PositionSignal | null> => {
+    const sampling = { intervals: [window] };
+    const latitudes = await buildReadings(source, "latitude", sampling, task);
+    const longitudes = await mapSeries(
+      await buildReadings(source, "longitude", sampling, task),
+      (longitude) => wrapLongitude(longitude - route.longitude[originIndex]),
+      task,
+    );
+    if (!latitudes || !longitudes) return null;
+    return {
+      latitude: await resampleToSeconds(latitudes, window, task),
+      longitude: await resampleToSeconds(longitudes, window, task),
+    };
+  };
+  const file = await readPositions(track, fileWindow);
+  const workout = await readPositions(route, workoutWindow);
+  return file && workout && createPositionFit(file, workout, route.latitude[originIndex]);
+}

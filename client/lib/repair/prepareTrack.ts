@@ -1,0 +1,75 @@
+import type { TimeRange } from "../ranges";
+import type { TaskContext } from "../task";
+import { discardPositions } from "../track/edits";
+import { getRecordCount, hasPosition, type ActivityType, type Track } from "../track/model";
+import { findSpikes } from "../track/spikes";
+import { sortByTime } from "../track/timeOrder";
+import type { Spike } from "../track/types";
+import { computeColumn, countPoints, filterRecords, getSortedTimeRange } from "./records";
+import type { RepairOptions, RepairSources } from "./types";
+
+export interface PreparedTrack {
+  /** Sorted by time; in document order if `timeRange` is null. */
+  track: Track;
+  /** Null for a planned route: a track with fewer than two distinct times. */
+  timeRange: TimeRange | null;
+  removedSpikes: Spike[];
+  /** Points that a timed track lost because they have no time of their own. */
+  untimedPointCount: number;
+}
+
+interface Preparation {
+  activityType: ActivityType;
+  shouldRemoveSpikes: boolean;
+  shiftSec: number;
+}
+
+/** Judges spikes by the workout's activity type, which unlike the file's is never a guess. */
+export async function prepareFile(
+  { file, recording }: RepairSources,
+  options: Pick<RepairOptions, "offsetSec" | "timeZoneShiftSec" | "shouldRemoveSpikes">,
+  task: TaskContext,
+): Promise<PreparedTrack | null> {
+  if (!file) return null;
+  const preparation = {
+    activityType: recording?.workout.activityType ?? file.activityType,
+    shouldRemoveSpikes: options.shouldRemoveSpikes,
+    shiftSec: options.offsetSec + options.timeZoneShiftSec,
+  };
+  return prepareTrack(file.track, preparation, task);
+}
+
+/** Removes spikes, puts the records in time order and shifts their times. */
+export async function prepareTrack(
+  source: Track,
+  { activityType, shouldRemoveSpikes, shiftSec }: Preparation,
+  task: TaskContext,
+): Promise<PreparedTrack> {
+  const removedSpikes = shouldRemoveSpikes ? await findSpikes(source, activityType, task) : [];
+  const cleaned = await discardPositions(source, removedSpikes, task);
+  // The time of a removed spike that has no sensor value must not widen the time range.
+  const records = await filterRecords(cleaned, (index) => hasData(cleaned, index), task);
+  const sorted = await sortByTime(records, task);
+  const recordCount = getRecordCount(sorted);
+  if (recordCount < 2)
+    return { track: records, timeRange: null, removedSpikes, untimedPointCount: 0 };
+
+  const timeMs = await computeColumn(
+    recordCount,
+    (index) => sorted.timeMs[index] + shiftSec * 1000,
+    task,
+  );
+  const track = { ...sorted, timeMs };
+  const untimedPointCount = (await countPoints(records, task)) - (await countPoints(sorted, task));
+  return { track, timeRange: getSortedTimeRange(track), removedSpikes, untimedPointCount };
+}
+
+function hasData(track: Track, index: number): boolean {
+  return (
+    hasPosition(track, index) ||
+    !Number.isNaN(track.heartRate[index]) ||
+    !Number.isNaN(track.power[index]) ||
+    !Number.isNaN(track.cadence[index]) ||
+    !Number.isNaN(track.recordedDistanceM[index])
+  );
+}
