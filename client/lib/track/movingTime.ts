@@ -1,13 +1,17 @@
-import { forEachChunk, type TaskContext } from "../task";
-import { computeStepDistanceM } from "./distance";
-import type { ActivityType } from "./model";
-import { computeRecordedDistanceM, type Steps } from "./steps";
+import clamp from "lodash/clamp";
 
-export const MIN_MOVING_SPEED_MPS: Record<ActivityType, number> = {
+import { forEachChunk, type TaskContext } from "../task";
+import type { ActivityType } from "./model";
+import { measureDistanceM, type Steps } from "./steps";
+
+/** Below this share of the median speed, kept within the two limits below, the athlete stands. */
+const MOVING_SPEED_RATIO = 0.25;
+const MIN_MOVING_SPEED_MPS = 0.2;
+const MAX_STOPPED_SPEED_MPS: Record<ActivityType, number> = {
   run: 0.5,
   ride: 0.8,
-  walk: 0.2,
-  other: 0.2,
+  walk: 0.3,
+  other: 0.5,
 };
 
 /** Speed is taken over several short steps, so that jitter and repeated positions average out. */
@@ -20,7 +24,11 @@ export async function measureMovingTime(
   task: TaskContext,
 ): Promise<Float64Array> {
   const { track, recordIndexes, durationSec } = steps;
-  const measureDistanceM = steps.hasPositions ? computeStepDistanceM : computeRecordedDistanceM;
+  const minSpeedMps = clamp(
+    MOVING_SPEED_RATIO * (steps.medianSpeedMps || 0),
+    MIN_MOVING_SPEED_MPS,
+    MAX_STOPPED_SPEED_MPS[activityType],
+  );
   const movingSec = new Float64Array(recordIndexes.length);
   let windowStartIndex = 0;
   let windowSec = 0;
@@ -33,10 +41,11 @@ export async function measureMovingTime(
         if (nextSec >= 0 && windowSec + nextSec <= MAX_WINDOW_SEC) continue;
         const distanceM = measureDistanceM(
           track,
+          steps.hasPositions,
           recordIndexes[windowStartIndex],
           recordIndexes[index],
         );
-        if (distanceM >= MIN_MOVING_SPEED_MPS[activityType] * windowSec) {
+        if (distanceM >= minSpeedMps * windowSec) {
           for (let step = windowStartIndex + 1; step <= index; step++)
             movingSec[step] = durationSec[step];
         }

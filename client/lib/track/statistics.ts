@@ -6,7 +6,7 @@ import { getRecordCount, type ActivityType, type Track } from "./model";
 import { measureMovingTime } from "./movingTime";
 import { extendTimeRange } from "./segments";
 import { summarizeSensor } from "./sensorAverages";
-import { accumulateValues, hasSpeed, measureSteps, type Steps } from "./steps";
+import { hasSpeed, measureSteps, sumValues, type Steps } from "./steps";
 import type { TrackStatistics } from "./types";
 
 export async function computeStatistics(
@@ -55,8 +55,4 @@ export async function findTimeRange(track: Track, task: TaskContext): Promise<Ti
     }
   });
   return range;
-}
-
-async function sumValues(values: Float64Array, task: TaskContext): Promise<number> {
-  return (await accumulateValues(values, task))[values.length - 1] ?? 0;
 }

@@ -14,6 +14,8 @@ export interface Steps {
   hasPositions: boolean;
   /** The record index of each point. */
   recordIndexes: Uint32Array;
+  /** The first point of each segment that has one. */
+  segmentStarts: number[];
   distanceM: Float64Array;
   /** NaN if either time is missing; negative where time runs backwards. */
   durationSec: Float64Array;
@@ -33,7 +35,6 @@ export async function measureSteps(track: Track, task: TaskContext): Promise<Ste
   const recordIndexes = hasPositions
     ? pointIndexes
     : await findPresentIndexes(track.recordedDistanceM, task);
-  const measureDistanceM = hasPositions ? computeStepDistanceM : computeRecordedDistanceM;
   const segmentStarts = await findSegmentStarts(track, recordIndexes, task);
 
   const distanceM = new Float64Array(recordIndexes.length).fill(NaN);
@@ -48,7 +49,7 @@ export async function measureSteps(track: Track, task: TaskContext): Promise<Ste
       }
       const fromIndex = recordIndexes[index - 1];
       const toIndex = recordIndexes[index];
-      distanceM[index] = measureDistanceM(track, fromIndex, toIndex);
+      distanceM[index] = measureDistanceM(track, hasPositions, fromIndex, toIndex);
       durationSec[index] = (track.timeMs[toIndex] - track.timeMs[fromIndex]) / 1000;
       if (durationSec[index] > 0) speedMps[index] = distanceM[index] / durationSec[index];
     }
@@ -60,6 +61,7 @@ export async function measureSteps(track: Track, task: TaskContext): Promise<Ste
     track,
     hasPositions,
     recordIndexes,
+    segmentStarts,
     distanceM,
     durationSec,
     medianIntervalSec,
@@ -67,9 +69,29 @@ export async function measureSteps(track: Track, task: TaskContext): Promise<Ste
   };
 }
 
-/** A running total that was reset adds nothing. */
-export function computeRecordedDistanceM(track: Track, fromIndex: number, toIndex: number): number {
+/** Between two records: by position, or by the recorded total, to which a reset adds nothing. */
+export function measureDistanceM(
+  track: Track,
+  hasPositions: boolean,
+  fromIndex: number,
+  toIndex: number,
+): number {
+  if (hasPositions) return computeStepDistanceM(track, fromIndex, toIndex);
   return Math.max(0, track.recordedDistanceM[toIndex] - track.recordedDistanceM[fromIndex]);
+}
+
+/** False without times, and for an indoor recording whose distance stays at 0. */
+export function hasSpeed(steps: Steps): boolean {
+  return steps.hasPositions ? steps.medianIntervalSec > 0 : steps.medianSpeedMps > 0;
+}
+
+/** NaN counts as 0. */
+export async function sumValues(values: Float64Array, task: TaskContext): Promise<number> {
+  let sum = 0;
+  await forEachChunk(task, values.length, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++) sum += values[index] || 0;
+  });
+  return sum;
 }
 
 /** Returns the running total of `values`, in which NaN counts as 0. */
@@ -78,17 +100,10 @@ export async function accumulateValues(
   task: TaskContext,
 ): Promise<Float64Array> {
   const totals = new Float64Array(values.length);
-  let total = 0;
   await forEachChunk(task, values.length, (startIndex, endIndex) => {
     for (let index = startIndex; index < endIndex; index++) {
-      total += values[index] || 0;
-      totals[index] = total;
+      totals[index] = (totals[index - 1] ?? 0) + (values[index] || 0);
     }
   });
   return totals;
-}
-
-/** False without times, and for an indoor recording whose distance stays at 0. */
-export function hasSpeed(steps: Steps): boolean {
-  return steps.hasPositions ? steps.medianIntervalSec > 0 : steps.medianSpeedMps > 0;
 }

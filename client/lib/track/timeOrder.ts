@@ -9,6 +9,10 @@ import {
   selectRecords,
 } from "./selection";
 
+/** A first or last record this far from its neighbour was stamped by an unset clock. */
+const MAX_END_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const ORDER_SAMPLE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
+const SEGMENT_CHUNK_SIZE = 128;
 const SEARCH_CHUNK_SIZE = 1024;
 
 /**
@@ -72,7 +76,26 @@ export async function findIncreasingTimes(
       indexes[rank - 1] = predecessors[indexes[rank]];
     }
   });
-  return indexes;
+  return dropIsolatedEnds(track, indexes);
+}
+
+function dropIsolatedEnds({ timeMs }: Track, indexes: Uint32Array): Uint32Array {
+  const { length } = indexes;
+  if (length < 3) return indexes;
+  const isLongInterval = (offset: number): boolean =>
+    timeMs[indexes[offset]] - timeMs[indexes[offset - 1]] > MAX_END_INTERVAL_MS;
+  return indexes.subarray(
+    isLongInterval(1) ? 1 : 0,
+    isLongInterval(length - 1) ? length - 1 : length,
+  );
+}
+
+/** Whether a segment lists its newest record first. */
+function isReversed({ timeMs }: Track, indexes: Uint32Array): boolean {
+  const timesMs = ORDER_SAMPLE_FRACTIONS.map(
+    (fraction) => timeMs[indexes[Math.floor((indexes.length - 1) * fraction)]],
+  );
+  return timesMs.every((sampleMs, index) => index === 0 || sampleMs < timesMs[index - 1]);
 }
 
 function getSegmentLength(track: Track, recordIndex: number): number {
@@ -80,7 +103,10 @@ function getSegmentLength(track: Track, recordIndex: number): number {
   return endIndex - startIndex;
 }
 
-/** Orders segments by their middle record, which a wrong first or last time does not affect. */
+/**
+ * Orders segments by their middle record, which a wrong first or last time does not affect.
+ * A newest-first segment is reversed in `timedIndexes`.
+ */
 async function sortSegments(
   track: Track,
   timedIndexes: Uint32Array,
@@ -89,14 +115,16 @@ async function sortSegments(
   const starts = await findSegmentStarts(track, timedIndexes, task);
   const segments: { indexes: Uint32Array; middleMs: number }[] = [];
   let isSorted = true;
-  await forEachChunk(task, starts.length, (startIndex, endIndex) => {
+  const appendSegments = (startIndex: number, endIndex: number): void => {
     for (let index = startIndex; index < endIndex; index++) {
       const indexes = timedIndexes.subarray(starts[index], starts[index + 1]);
+      if (isReversed(track, indexes)) indexes.reverse();
       const middleMs = track.timeMs[indexes[Math.floor(indexes.length / 2)]];
       if (index > 0 && middleMs < segments[index - 1].middleMs) isSorted = false;
       segments.push({ indexes, middleMs });
     }
-  });
+  };
+  await forEachChunk(task, starts.length, appendSegments, SEGMENT_CHUNK_SIZE);
   if (isSorted) return timedIndexes;
 
   const sortedIndexes = new Uint32Array(timedIndexes.length);

@@ -46,19 +46,26 @@ export async function findBursts(
   return bursts;
 }
 
-/** Follows the displacement from a sharp `entry` until a later sharp edge cancels it. */
+/**
+ * Follows the displacement from a sharp `entry` until a later sharp edge cancels it. A scattered
+ * burst returns in several hops, so each further edge that cancels the rest extends the burst.
+ */
 function findBurstBetweenEdges(steps: Steps, entry: Edge, laterEdges: Edge[]): IndexRange | null {
   if (!entry.isSharp) return null;
   let offset = entry.offset;
+  let burst: IndexRange | null = null;
   for (const exit of laterEdges) {
     if (exit.index - entry.index > MAX_BURST_POINT_COUNT) break;
     if (!exit.isSharp) continue;
     offset = addResidual(steps, exit.index, offset, exit.speedMps);
-    const burst = { startIndex: entry.index, endIndex: exit.index };
-    const maxRemainingM = MAX_REMAINING_RATIO * Math.min(entry.offsetM, exit.offsetM);
-    if (getLengthM(offset) <= maxRemainingM && isDetour(steps, burst, entry)) return burst;
+    const range = { startIndex: entry.index, endIndex: exit.index };
+    const remainingM = getLengthM(offset);
+    const isCancelled = remainingM <= MAX_REMAINING_RATIO * Math.min(entry.offsetM, exit.offsetM);
+    if (isCancelled && isDetour(steps, range, entry)) burst = range;
+    else if (burst) break;
+    if (burst && remainingM < MIN_DISPLACEMENT_M) break;
   }
-  return null;
+  return burst;
 }
 
 /**
