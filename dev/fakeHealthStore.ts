@@ -11,7 +11,9 @@ import {
   type HealthAvailability,
   type HealthStore,
   type HealthStoreName,
+  type WritePermission,
 } from "@/services/health/healthStore";
+import { createHealthStore, createNotFoundError } from "@/services/health/storeAdapter";
 
 import { PERMISSION_OVERRIDES, type FakeBehavior } from "./health/fakeBehavior";
 import {
@@ -116,11 +118,6 @@ export function createFakeHealthStore({
     return onChange({ type: "removed", uuid });
   }
 
-  async function removeTaggedWorkouts(repairJobId: string): Promise<void> {
-    const tagged = getStoredWorkouts().filter((workout) => workout.repairJobId === repairJobId);
-    for (const { uuid } of tagged) await removeWorkout(uuid);
-  }
-
   function assertAvailable(): void {
     if (availability !== "available") {
       throw new HealthError("healthUnavailable", `availability is "${availability}".`);
@@ -130,7 +127,7 @@ export function createFakeHealthStore({
   async function simulateCall(durationMs: number = delayMs): Promise<void> {
     assertAvailable();
     if (behavior === "delay") await new Promise((resolve) => setTimeout(resolve, durationMs));
-    if (behavior === "throw") throw new HealthError("storeFailure", 'behavior is "throw".');
+    if (behavior === "throw") throw new Error('behavior is "throw".');
   }
 
   /** Returns whether other apps' workouts are visible. Apple Health hides a denial. */
@@ -154,7 +151,7 @@ export function createFakeHealthStore({
 
   async function loadRecording(uuid: string, task: TaskContext): Promise<WorkoutRecording> {
     const recording = await findRecording(uuid);
-    if (!recording) throw new HealthError("workoutNotFound", `No workout has uuid ${uuid}.`);
+    if (!recording) throw createNotFoundError(uuid);
     await task.yieldIfDue();
     return recording.load();
   }
@@ -166,15 +163,13 @@ export function createFakeHealthStore({
     await setPermissions({ [kind]: (await showPrompt(kind)) ? "granted" : "denied" });
   }
 
-  async function simulateWriteSteps(task: TaskContext): Promise<void> {
-    for (let step = 1; step <= WRITE_STEP_COUNT; step++) {
-      await simulateCall(delayMs / WRITE_STEP_COUNT);
-      await task.yieldIfDue();
-      task.reportProgress(step / WRITE_STEP_COUNT);
-    }
+  async function listMissingPermissions(draft: WorkoutDraft): Promise<WritePermission[]> {
+    assertAvailable();
+    return findMissingPermissions(draft, getPermissions().write);
   }
 
-  return {
+  // Validation, error mapping and rollback are those of the real stores.
+  const store = createHealthStore({
     name,
 
     async getAccess() {
@@ -184,7 +179,7 @@ export function createFakeHealthStore({
     requestRead: () => requestPermission("read"),
     async requestWrite(draft) {
       await requestPermission("write");
-      return findMissingPermissions(draft, getPermissions().write);
+      return listMissingPermissions(draft);
     },
     getCapabilities: () => ({ ...FULL_CAPABILITIES, ...capabilities }),
 
@@ -208,36 +203,32 @@ export function createFakeHealthStore({
     },
     getSamples: async (uuid, type, task) => (await loadRecording(uuid, task)).samples[type] ?? null,
 
-    async saveWorkout(draft, task) {
-      assertAvailable();
-      const missingPermissions = findMissingPermissions(draft, getPermissions().write);
-      if (missingPermissions.length > 0) {
-        throw new HealthError("writeDenied", `Missing permissions: ${missingPermissions}.`, {
-          details: { missingPermissions },
-        });
-      }
-      await removeTaggedWorkouts(draft.repairJobId);
+    findMissingPermissions: listMissingPermissions,
+    async writeDraft(draft, task) {
       const recording = toRecording(draft);
-      try {
-        await addRecording(recording);
-        await simulateWriteSteps(task);
-        if (behavior === "throwOnWrite") {
-          throw new HealthError("storeFailure", 'behavior is "throwOnWrite".');
-        }
-        return recording.workout.uuid;
-      } catch (error) {
-        await removeTaggedWorkouts(draft.repairJobId);
-        throw error;
+      await addRecording(recording);
+      for (let step = 1; step <= WRITE_STEP_COUNT; step++) {
+        await simulateCall(delayMs / WRITE_STEP_COUNT);
+        await task.yieldIfDue();
+        task.reportProgress(step / WRITE_STEP_COUNT);
       }
+      if (behavior === "throwOnWrite") throw new Error('behavior is "throwOnWrite".');
+      return recording.workout.uuid;
     },
     async deleteRepair(repairJobId) {
-      await simulateCall();
-      await removeTaggedWorkouts(repairJobId);
+      await simulateCall(delayMs / WRITE_STEP_COUNT);
+      const tagged = getStoredWorkouts().filter((workout) => workout.repairJobId === repairJobId);
+      for (const { uuid } of tagged) await removeWorkout(uuid);
     },
+    classifyError: () => "storeFailure",
+    isSampleValid: () => true,
 
     openHealthApp: () => openSystemScreen("healthApp"),
     openAccessSettings: () => openSystemScreen("accessSettings"),
+  });
 
+  return {
+    ...store,
     addRecording,
     addLazyRecordings(added) {
       for (const recording of added) recordings.set(recording.workout.uuid, recording);

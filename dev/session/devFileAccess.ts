@@ -1,13 +1,24 @@
+import * as documentPicker from "expo-document-picker";
+import * as fileSystem from "expo-file-system";
+import * as sharing from "expo-sharing";
+import { Linking, Platform } from "react-native";
+
+import { createExpoFileAccess } from "@/services/files/expoFileAccess";
 import type { FileAccess, FileSource } from "@/services/files/fileAccess";
 
 import { createMemoryFileAccess } from "../commands/memoryFileAccess";
+import { browserFileAccess } from "./browserFileAccess";
 
 export interface DevFileAccess extends FileAccess {
   /** Simulates "Open in Routemend". */
   openFile(source: FileSource): void;
 }
 
-export function createDevFileAccess(fileAccess: FileAccess): DevFileAccess {
+export function createDevFileAccess(): DevFileAccess {
+  const fileAccess =
+    Platform.OS === "web"
+      ? browserFileAccess
+      : createExpoFileAccess({ documentPicker, fileSystem, sharing, linking: Linking });
   const simulated = createMemoryFileAccess();
   return {
     ...fileAccess,

@@ -1,4 +1,7 @@
+import { SAMPLE_TYPES } from "@/lib/workout/model";
 import type { SqlDatabase } from "@/services/database/sqlDatabase";
+import { getDataRecordType } from "@/services/health/healthConnect/recordTypes";
+import { MAX_ROUTE_POINT_COUNT } from "@/services/health/healthConnect/route";
 
 import type { FakeHealthStore, FakeHealthStoreOptions } from "../fakeHealthStore";
 import type { PromptKind } from "../health/fakePermissions";
@@ -10,7 +13,14 @@ import { showSystemDialog } from "./systemDialog";
 
 const STORE_OPTIONS: Record<StoreKind, FakeHealthStoreOptions> = {
   appleHealth: { name: "appleHealth" },
-  healthConnect: { name: "healthConnect", requiresRouteConsent: true },
+  healthConnect: {
+    name: "healthConnect",
+    requiresRouteConsent: true,
+    capabilities: {
+      maxRoutePointCount: MAX_ROUTE_POINT_COUNT,
+      sampleTypes: SAMPLE_TYPES.filter((type) => getDataRecordType("run", type)),
+    },
+  },
   installRequired: { name: "healthConnect", availability: "installRequired" },
   none: { name: "appleHealth", availability: "unavailable" },
 };

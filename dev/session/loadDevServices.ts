@@ -8,23 +8,14 @@ import { createServices, type Services } from "@/services/services";
 
 import { DATASETS, type DatasetName } from "../samples/datasets";
 import { toFileSource } from "../samples/sampleFile";
-import { browserFileAccess } from "./browserFileAccess";
 import { connectDevActions } from "./devActions";
 import { createDevFileAccess } from "./devFileAccess";
 import { openDevHealthStore } from "./devHealthStore";
 import { loadScenario, saveScenario, type LaunchShortcuts } from "./scenario";
+import { yieldToEventLoop } from "./yieldToEventLoop";
 
 /** A description of the running installation, or null. */
 export const useInstallStatus = create<string | null>(() => null);
-
-/** A message is delivered as a macrotask, without the 4 ms minimum of nested timers. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = () => resolve();
-    port2.postMessage(null);
-  });
-}
 
 async function openEmptyDatabase(name: string): Promise<SQLiteDatabase> {
   // deleteDatabaseAsync rejects for a database that does not exist or is open.
@@ -63,7 +54,7 @@ export async function loadDevServices(): Promise<Services> {
   const open = isInstalled ? openDatabaseAsync : openEmptyDatabase;
   const healthStore = await openDevHealthStore(await open("fake-health.db"), scenario, todayMs);
   if (scenario.access) await healthStore.setPermissions({ read: "granted", write: "granted" });
-  const fileAccess = createDevFileAccess(browserFileAccess);
+  const fileAccess = createDevFileAccess();
   const services = await createServices({
     database: await open("routemend-dev.db"),
     keyValueStore: AsyncStorage,

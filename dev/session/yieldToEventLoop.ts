@@ -1,0 +1,14 @@
+import { Platform } from "react-native";
+
+/** A browser delivers a message as a macrotask, without the 4 ms minimum of nested timers. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => {
+    if (Platform.OS !== "web") return void setTimeout(resolve);
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => {
+      port1.close();
+      resolve();
+    };
+    port2.postMessage(null);
+  });
+}
