@@ -24,15 +24,16 @@ export async function recoverInterruptedJobs(services: Services): Promise<void> 
   void retryPendingRollbacks(services);
 }
 
-/** Never rejects: a rollback that fails stays pending. Worth calling on return to the foreground. */
+/** Never rejects. Call it when the app returns to the foreground, where the store is unlocked. */
 export function retryPendingRollbacks(services: Services): Promise<void> {
-  return services
-    .healthWriteQueue(async () => {
-      for (const pending of await selectPendingRollbacks(services.database)) {
-        await runRollback(services, pending).catch(noop);
-      }
-    })
-    .catch(noop);
+  return services.healthWriteQueue(runPendingRollbacks, services).catch(noop);
+}
+
+/** A rollback that fails stays pending. The caller holds `healthWriteQueue`. */
+export async function runPendingRollbacks(services: Services): Promise<void> {
+  for (const pending of await selectPendingRollbacks(services.database)) {
+    await runRollback(services, pending).catch(noop);
+  }
 }
 
 /** Runs the job's pending rollback, if it has one. The caller holds `healthWriteQueue`. */

@@ -12,7 +12,7 @@ import { HealthError } from "../health/healthStore";
 import type { Services } from "../services";
 import { loadRecording } from "../workouts/readWorkout";
 import { RepairError, type JobError, type RepairJob } from "./model";
-import { rollBackJob } from "./rollback";
+import { rollBackJob, runPendingRollbacks } from "./rollback";
 import { checkWrite } from "./writeConflict";
 
 /**
@@ -41,8 +41,10 @@ async function runWrite(
   const job = await beginWrite(services, jobId);
   if (job.state !== "writing") return job;
   try {
-    // Saving replaces what an earlier attempt left, so that attempt is settled first.
+    // What an earlier attempt left could be the only copy, which saving would replace.
     await rollBackJob(services, jobId);
+    // What another job left would count as an existing replacement.
+    await runPendingRollbacks(services);
     if (!(await hasStoredWorkout(services, jobId))) {
       const plan = await prepareWrite(services, job, options);
       await commitWrite(services, job, plan, await saveDraft(services, plan.draft, options));
