@@ -36,16 +36,15 @@ export class TrackBuilder {
 
   /** Drops and counts `record` unless it has a valid position. */
   addPoint(record: FileRecord): void {
-    const coordinateSum =
-      validateValue("latitude", record.latitude) + validateValue("longitude", record.longitude);
-    if (Number.isNaN(coordinateSum)) this.droppedPointCount++;
-    else this.storeRecord(record);
+    if (hasValidPosition(record)) this.storeRecord(record);
+    else this.droppedPointCount++;
   }
 
-  /** Also keeps a record without a position, if it has a sensor value or a distance. */
+  /** Without a valid position, `record` is still kept if it has a sensor value or a distance. */
   addRecord(record: FileRecord): void {
-    if (!Number.isNaN(record.latitude) || !Number.isNaN(record.longitude)) this.addPoint(record);
-    else if (hasMeasurement(record)) this.storeRecord(record);
+    if (hasValidPosition(record)) return this.storeRecord(record);
+    if (!Number.isNaN(record.latitude) || !Number.isNaN(record.longitude)) this.droppedPointCount++;
+    if (hasMeasurement(record)) this.storeRecord({ ...record, latitude: NaN, longitude: NaN });
   }
 
   async buildTrack(task: TaskContext): Promise<Track> {
@@ -87,6 +86,10 @@ export class TrackBuilder {
     await forEachChunk(task, this.recordCount, copyBlock, BLOCK_RECORD_COUNT);
     return values;
   }
+}
+
+function hasValidPosition({ latitude, longitude }: FileRecord): boolean {
+  return !Number.isNaN(validateValue("latitude", latitude) + validateValue("longitude", longitude));
 }
 
 function hasMeasurement(record: FileRecord): boolean {

@@ -9,6 +9,8 @@ import { decodeMessages, type FitBatch } from "./decodeMessages";
 
 const DEFAULT_BATCH_SIZE_BYTES = 1024;
 const SUMMARY_PROGRESS_SHARE = 0.1;
+/** A FIT timestamp below 0x10000000 counts seconds since the device was switched on. */
+const MIN_ABSOLUTE_TIME_MS = Date.UTC(1989, 11, 31) + 0x10000000 * 1000;
 
 const MESSAGE_NUMBERS = { fileId: 0, sport: 12, session: 18, record: 20, event: 21, course: 31 };
 const { record: RECORD_MESSAGE_NUMBER, ...SUMMARY_MESSAGE_NUMBERS } = MESSAGE_NUMBERS;
@@ -92,7 +94,7 @@ function updateSummary(summary: Summary, batch: FitBatch): void {
 }
 
 function addTimerEvent(summary: Summary, event: Fields): void {
-  const timeMs = getNumber(event.timestamp);
+  const timeMs = getTimeMs(event.timestamp);
   if (getText(event.event_type).startsWith("stop")) summary.stopTimeMs ||= timeMs;
   if (event.event_type === "start") {
     if (timeMs > summary.stopTimeMs) summary.resumeTimesMs.push(timeMs);
@@ -112,7 +114,7 @@ function convertRecord(fields: Fields): FileRecord {
     latitude: getNumber(fields.position_lat),
     longitude: getNumber(fields.position_long),
     elevationM: getNumber(fields.enhanced_altitude ?? fields.altitude),
-    timeMs: getNumber(fields.timestamp),
+    timeMs: getTimeMs(fields.timestamp),
     heartRate: getNumber(fields.heart_rate),
     cadence: getNumber(fields.cadence),
     // The developer fields are those of Stryd and of Garmin's Running Power app.
@@ -125,8 +127,11 @@ function getMessages(batch: FitBatch, messageName: string): Fields[] {
   return (batch.messages as Record<string, Fields[] | undefined>)[messageName] ?? [];
 }
 
+function getTimeMs(value: unknown): number {
+  return value instanceof Date && value.getTime() >= MIN_ABSOLUTE_TIME_MS ? value.getTime() : NaN;
+}
+
 function getNumber(value: unknown): number {
-  if (value instanceof Date) return value.getTime();
   return typeof value === "number" ? value : NaN;
 }
 
