@@ -11,12 +11,13 @@ import {
   type WritePermission,
 } from "./healthStore";
 import { assertWriteGranted } from "./repairTag";
-import { validateDraft } from "./validateDraft";
+import { validateDraft, type SampleValidator } from "./validateDraft";
 
 type AccessKind = "read" | "write";
 
 /** What differs between stores. Methods may reject with the native library's own errors. */
 export interface StoreAdapter extends Omit<HealthStore, "saveWorkout"> {
+  isSampleValid: SampleValidator;
   /** Never shows a prompt. */
   findMissingPermissions(draft: WorkoutDraft): Promise<WritePermission[]>;
   /** Returns the workout's uuid. Wherever it stops, `deleteRepair` must find what it wrote. */
@@ -48,7 +49,7 @@ export function createHealthStore(adapter: StoreAdapter): HealthStore {
   }
 
   async function saveWorkout(draft: WorkoutDraft, task: TaskContext): Promise<string> {
-    await validateDraft(draft, adapter.getCapabilities(draft), task);
+    await validateDraft(draft, adapter.getCapabilities(draft), adapter.isSampleValid, task);
     assertWriteGranted(await adapter.findMissingPermissions(draft));
     await adapter.deleteRepair(draft.repairJobId);
     try {

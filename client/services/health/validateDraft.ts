@@ -11,10 +11,14 @@ import {
 
 import { HealthError } from "./healthStore";
 
+/** A store's own limits on a finite, non-negative sample. */
+export type SampleValidator = (type: SampleType, value: number, durationMs: number) => boolean;
+
 /** Rejects with "invalidDraft" where a store would raise a native exception or drop data. */
 export async function validateDraft(
   draft: WorkoutDraft,
   capabilities: StoreCapabilities,
+  isSampleValid: SampleValidator,
   task: TaskContext,
 ): Promise<void> {
   if (!(draft.startMs < draft.endMs)) {
@@ -27,7 +31,7 @@ export async function validateDraft(
     const series = draft.samples[type];
     if (!series) continue;
     if (!capabilities.sampleTypes.includes(type)) rejectDraft(`The store cannot take ${type}.`);
-    await validateSeries(type, series, draft, task);
+    await validateSeries(type, series, draft, isSampleValid, task);
   }
 }
 
@@ -72,13 +76,16 @@ async function validateSeries(
   type: SampleType,
   { startMs, endMs, values }: SampleSeries,
   bounds: TimeRange,
+  isSampleValid: SampleValidator,
   task: TaskContext,
 ): Promise<void> {
   if (values.length === 0) rejectDraft(`samples.${type} is empty.`);
   await forEachChunk(task, values.length, (startIndex, endIndex) => {
     for (let index = startIndex; index < endIndex; index++) {
-      if (!(values[index] >= 0 && values[index] < Infinity)) {
-        rejectDraft(`${type} sample ${index} has the value ${values[index]}.`);
+      const value = values[index];
+      const durationMs = endMs[index] - startMs[index];
+      if (!(value >= 0 && value < Infinity && isSampleValid(type, value, durationMs))) {
+        rejectDraft(`${type} sample ${index} has the value ${value} over ${durationMs} ms.`);
       }
       const earliestMs = index === 0 ? bounds.startMs : startMs[index - 1];
       const isInOrder = earliestMs <= startMs[index] && startMs[index] <= endMs[index];

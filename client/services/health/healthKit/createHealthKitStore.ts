@@ -26,6 +26,7 @@ export function createHealthKitStore(dependencies: HealthKitDependencies): Healt
   return createHealthStore({
     name: "appleHealth",
     classifyError,
+    isSampleValid: () => true,
 
     getAccess: () => getAccess(healthKit),
     async requestRead() {

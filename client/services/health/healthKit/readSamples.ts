@@ -1,8 +1,9 @@
 import type { TimeRange } from "@/lib/ranges";
 import { forEachChunk, type TaskContext } from "@/lib/task";
 import type { SampleSeries, SampleType, Workout } from "@/lib/workout/model";
+import { createSeriesBuilder, sumSeries } from "@/lib/workout/series";
 
-import { createSampleCollector, sumValues } from "../sampleCollector";
+import { sortSeries } from "../sortSeries";
 import { findAvailableType } from "./access";
 import type { HealthKitDependencies } from "./nativeTypes";
 import { UNITS } from "./objectTypes";
@@ -20,17 +21,18 @@ async function decodeSeries(
 ): Promise<SampleSeries | null> {
   // The copy aligns the bytes for Float64Array.
   const numbers = new Float64Array(bytes.slice().buffer);
-  const collector = createSampleCollector();
-  await forEachChunk(task, numbers.length / NUMBERS_PER_SAMPLE, (startIndex, endIndex) => {
+  const sampleCount = numbers.length / NUMBERS_PER_SAMPLE;
+  const builder = createSeriesBuilder(sampleCount);
+  await forEachChunk(task, sampleCount, (startIndex, endIndex) => {
     for (let index = startIndex; index < endIndex; index++) {
       // The library truncates the workout's own times in the same way.
       const startMs = Math.floor(numbers[index * NUMBERS_PER_SAMPLE]);
       const endMs = Math.floor(numbers[index * NUMBERS_PER_SAMPLE + 1]);
       if (bounds && (startMs < bounds.startMs || endMs > bounds.endMs)) continue;
-      collector.add(startMs, endMs, numbers[index * NUMBERS_PER_SAMPLE + 2]);
+      builder.append(startMs, endMs, numbers[index * NUMBERS_PER_SAMPLE + 2]);
     }
   });
-  return collector.toSeries(task);
+  return sortSeries(builder.build(), task);
 }
 
 function getTotal(workout: Workout, type: SampleType): number | null {
@@ -38,22 +40,13 @@ function getTotal(workout: Workout, type: SampleType): number | null {
   return type === "energy" ? workout.energyKcal : null;
 }
 
-/** Many apps save a total without samples. One sample then carries it into the replacement. */
-async function reconcileWithTotal(
-  series: SampleSeries | null,
-  workout: Workout,
-  type: SampleType,
+async function doesMatchTotal(
+  series: SampleSeries,
+  total: number | null,
   task: TaskContext,
-): Promise<SampleSeries | null> {
-  const total = getTotal(workout, type);
-  if (!total) return series;
-  const sum = series ? await sumValues(series, task) : 0;
-  if (Math.abs(sum - total) <= total * TOTAL_TOLERANCE_FRACTION) return series;
-  return {
-    startMs: Float64Array.of(workout.startMs),
-    endMs: Float64Array.of(workout.endMs),
-    values: Float64Array.of(total),
-  };
+): Promise<boolean> {
+  if (!total) return true;
+  return Math.abs((await sumSeries(series, task)) - total) <= total * TOTAL_TOLERANCE_FRACTION;
 }
 
 export async function readSamples(
@@ -64,7 +57,7 @@ export async function readSamples(
 ): Promise<SampleSeries | null> {
   if (tag && !tag.contents.includes(type)) return null;
   const typeIdentifier = findAvailableType(healthKit, getStoreAttributes(workout).nativeType, type);
-  if (!typeIdentifier) return reconcileWithTotal(null, workout, type, task);
+  if (!typeIdentifier) return null;
 
   const query = { workoutUuid: workout.uuid, typeIdentifier, unit: UNITS[type] };
   const associatedBytes = await extras.readQuantitySeries({ ...query, scope: "workout" });
@@ -73,5 +66,7 @@ export async function readSamples(
   if (associated || tag) return associated;
 
   const sourceBytes = await extras.readQuantitySeries({ ...query, scope: "source" });
-  return reconcileWithTotal(await decodeSeries(sourceBytes, workout, task), workout, type, task);
+  const unassociated = await decodeSeries(sourceBytes, workout, task);
+  const isOwn = unassociated && (await doesMatchTotal(unassociated, getTotal(workout, type), task));
+  return isOwn ? unassociated : null;
 }

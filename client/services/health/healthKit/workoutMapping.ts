@@ -128,19 +128,21 @@ export function toNativeWorkout(draft: WorkoutDraft): NativeWorkout {
       ? ELEVATION_DEPENDENT_KEYS
       : []),
   ];
+  // Fitness may hide the map of an indoor workout.
+  const isIndoor = draft.isIndoor && !draft.route;
   const tag = formatRepairTag({ ...draft, contents: listDraftContents(draft) });
   const metadata: MetadataEntry[] = [
     ...original.metadata.filter(({ key }) => !staleKeys.includes(key)),
     { key: JOB_ID_KEY, stringValue: draft.repairJobId },
     { key: REPAIR_TAG_KEY, stringValue: tag },
-    { key: INDOOR_KEY, booleanValue: draft.isIndoor },
+    { key: INDOOR_KEY, booleanValue: isIndoor },
   ];
   if (draft.elevationGainM !== null) {
     metadata.push({ key: ELEVATION_GAIN_KEY, numberValue: draft.elevationGainM, unit: "m" });
   }
   return {
     activityType: original.nativeType,
-    isIndoor: draft.isIndoor,
+    isIndoor,
     startMs: draft.startMs,
     events: buildEvents(draft, original.events),
     metadata,
