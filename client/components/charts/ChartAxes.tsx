@@ -12,7 +12,7 @@ import type { Formatter } from "@/locales/formatter";
 import { AppText } from "../AppText";
 
 /** The room that the labels take left of the plot and below it. */
-export const AXIS_SIZE: Size = { width: 42, height: 22 };
+export const AXIS_SIZE: Size = { width: 46, height: 22 };
 const TICK_LABEL_WIDTH = 64;
 const LABEL_HEIGHT = 14;
 

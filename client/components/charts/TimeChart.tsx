@@ -1,15 +1,14 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
+import { GestureDetector } from "react-native-gesture-handler";
 
 import { SPACING } from "@/constants/layout";
 import type { ColorName } from "@/constants/palettes";
 import { usePalette } from "@/context/PaletteContext";
 import { useFormatter } from "@/hooks/useFormatter";
 import { getHeightFraction } from "@/lib/drawing/chartRows";
-import { findNearestPoint, type ChartSeries } from "@/lib/drawing/chartSeries";
-import type { ChartPoint } from "@/lib/drawing/downsample";
+import type { ChartSeries } from "@/lib/drawing/chartSeries";
 import type { Measurement } from "@/locales/formatter";
 
 import { AppText } from "../AppText";
@@ -19,11 +18,9 @@ import { Surface } from "../surface/Surface";
 import { AXIS_SIZE, ChartAxes, formatAxisPosition } from "./ChartAxes";
 import { ChartHeader } from "./ChartHeader";
 import { ChartLine } from "./ChartLine";
+import { useScrub } from "./useScrub";
 
 const PLOT_HEIGHT = 88;
-/** A drag scrubs if it moves this far sideways first; otherwise the screen scrolls. */
-const DRAG_THRESHOLD = 8;
-const LONG_PRESS_MS = 200;
 
 interface TimeChartProps {
   title: string;
@@ -39,12 +36,16 @@ interface TimeChartProps {
   onScrub?: (recordIndex: number | null) => void;
 }
 
-function createScrubGesture(onMove: (x: number) => void, onRelease: () => void): PanGesture {
-  return Gesture.Pan()
-    .runOnJS(true)
-    .onStart(({ x }) => onMove(x))
-    .onUpdate(({ x }) => onMove(x))
-    .onEnd(onRelease);
+function getValueLabels(
+  { minValue, maxValue }: ChartSeries,
+  formatValue: TimeChartProps["formatValue"],
+  isInverted: boolean,
+): string[] {
+  const values = [maxValue, (minValue + maxValue) / 2, minValue];
+  const [max, middle, min] = values.map((value) => formatValue(value).value);
+  if (min === max) return ["", middle, ""];
+  const distinctMiddle = middle === min || middle === max ? "" : middle;
+  return isInverted ? [min, distinctMiddle, max] : [max, distinctMiddle, min];
 }
 
 /** A card with one series. Scrubbing moves only the cursor and the header's readout. */
@@ -61,33 +62,12 @@ export function TimeChart({
   const palette = usePalette();
   const formatter = useFormatter();
   const [{ width }, handleLayout] = useMeasuredSize();
-  const [cursor, setCursor] = useState<ChartPoint | null>(null);
+  const { cursor, gesture } = useScrub(series, width, onScrub);
   const { axis, minValue, maxValue } = series;
-
-  function moveCursor(point: ChartPoint | null): void {
-    setCursor(point);
-    onScrub?.(point?.recordIndex ?? null);
-  }
-  const handleMove = (x: number): void =>
-    moveCursor(findNearestPoint(series, (x / width) * axis.length));
-  const handleRelease = (): void => moveCursor(null);
-  const gesture = Gesture.Race(
-    createScrubGesture(handleMove, handleRelease)
-      .withTestId(`scrub-${title}`)
-      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]),
-    createScrubGesture(handleMove, handleRelease).activateAfterLongPress(LONG_PRESS_MS),
+  const valueLabels = useMemo(
+    () => getValueLabels(series, formatValue, isInverted),
+    [series, formatValue, isInverted],
   );
-
-  const valueLabels = useMemo(() => {
-    const [max, middle, min] = [maxValue, (minValue + maxValue) / 2, minValue].map(
-      (value) => formatValue(value).value,
-    );
-    if (minValue === maxValue) return ["", middle, ""];
-    const distinctMiddle = middle === min || middle === max ? "" : middle;
-    return isInverted ? [min, distinctMiddle, max] : [max, distinctMiddle, min];
-  }, [minValue, maxValue, formatValue, isInverted]);
-
   const spokenSummary = t("drawing.chart.spokenSummary", {
     title,
     summary,

@@ -28,24 +28,24 @@ interface Stretch {
 /** The recorded route is drawn first and leaves a gap, which the file's stretch then closes. */
 const STRETCHES: Stretch[] = [
   {
-    path: "M44 196l21-9q5-2 4-8l-3-13q-1-5-6-6l-13-3q-7-2-5-9l6-18q2-5 7-5l17 1q8 0 7-7t-8-8l-9-2q-6-2-3-8l12-21q3-4 8-5l25-7",
-    length: 230,
+    path: "M34 190l12-6 6 3 14-9 4-12 12-6-2-9-12-5-6-10 3-7 13 1 8-4-2-7-12-6-2-7 6-4 14 2 6-5-2-11 7-12 11-6",
+    length: 224,
     color: "textPrimary",
     strokeWidth: 3.5,
     delayMs: 100,
     durationMs: 450,
   },
   {
-    path: "M232 58l26 9q5 2 9-1l13-9q5-3 10 1l24 22q4 4 2 9l-9 20q-2 5-8 5l-22 1q-7 1-6 8l3 15q1 6-4 9l-24 12q-5 2-9-1l-14-12q-5-4-10 0l-12 12q-4 4-2 9l6 15q2 6-4 9l-25 9q-5 2-9-2l-17-16q-4-4-9-2l-27 12",
-    length: 430,
+    path: "M226 58l17 8 11-3 18 9 25 6 12 10 13 4 4 9-8 11-12 2-6 8 4 13-8 11-15 3-19 15-11-2-5-10-9-3-8 7 2 14-9 11-15 3-11 13-14 5-12-7-12 2-17-10-11 2",
+    length: 395,
     color: "textPrimary",
     strokeWidth: 3.5,
     delayMs: 550,
     durationMs: 650,
   },
   {
-    path: "M104 68l14-18q3-4 8-5l24-6q5-1 9 2l12 11q4 3 9 1l17-9q5-2 9 0l26 14",
-    length: 160,
+    path: "M112 70l7-14 12-6 6-9 13-3 13 4 8-2 11 7 8 11 11 3 11-5 14 2",
+    length: 142,
     color: "fileSource",
     strokeWidth: 4.5,
     delayMs: 1250,
@@ -89,8 +89,8 @@ export function OnboardingArtwork(): ReactElement {
       {STRETCHES.map((stretch) => (
         <DrawnStretch key={stretch.path} {...stretch} />
       ))}
-      <StartMarker x={44} y={196} />
-      <FinishMarker x={114} y={192} />
+      <StartMarker x={34} y={190} />
+      <FinishMarker x={130} y={189} />
     </>
   );
 }

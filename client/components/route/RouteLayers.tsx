@@ -1,8 +1,7 @@
-import { memo, useMemo, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Svg from "react-native-svg";
 
-import { isInside } from "@/lib/drawing/pathData";
 import { buildHighlightPath, layoutDefects } from "@/lib/drawing/routeDefects";
 import type { RouteGeometry } from "@/lib/drawing/routeGeometry";
 import { buildLinePath, getKeptRanges, locateEnds } from "@/lib/drawing/routeLine";
@@ -30,6 +29,21 @@ export interface RouteLayersProps {
   trimRange?: IndexRange | null;
 }
 
+/** The whole route, which shows where the kept parts do not cover it. */
+const DimmedRoute = memo(function DimmedRoute({
+  geometry,
+  viewport,
+}: RouteLayersProps): ReactElement {
+  const { gapPath } = layoutDefects(geometry, viewport, WHOLE_ROUTE);
+  const linePath = buildLinePath(geometry, viewport, WHOLE_ROUTE);
+  return (
+    <>
+      <RouteStroke testID="route-excluded" d={linePath} strokeOpacity={EXCLUDED_OPACITY} />
+      <RouteStroke d={gapPath} strokeOpacity={EXCLUDED_OPACITY} {...GAP_PROPS} />
+    </>
+  );
+});
+
 /** Every layer's cost is bounded by the geometry, so it can be redrawn during a gesture. */
 export const RouteLayers = memo(function RouteLayers({
   geometry,
@@ -37,26 +51,23 @@ export const RouteLayers = memo(function RouteLayers({
   highlightRange,
   trimRange = null,
 }: RouteLayersProps): ReactElement {
-  const isDimmed = trimRange !== null || geometry.hasExclusions;
-  const dimmedPath = useMemo(
-    () => (isDimmed ? buildLinePath(geometry, viewport, WHOLE_ROUTE) : ""),
-    [geometry, viewport, isDimmed],
-  );
   const keptRanges = getKeptRanges(geometry, trimRange);
   const defects = layoutDefects(geometry, viewport, keptRanges);
-  const ends = locateEnds(geometry, viewport, keptRanges);
+  const { start, finish } = locateEnds(geometry, viewport, keptRanges);
   const highlightPath = highlightRange
     ? buildHighlightPath(geometry, viewport, highlightRange)
     : "";
 
   return (
     <Svg width={viewport.width} height={viewport.height} style={StyleSheet.absoluteFill}>
-      <RouteStroke testID="route-excluded" d={dimmedPath} strokeOpacity={EXCLUDED_OPACITY} />
+      {(trimRange || geometry.hasExclusions) && (
+        <DimmedRoute geometry={geometry} viewport={viewport} />
+      )}
       <RouteStroke
         testID="route-highlight"
         d={highlightPath}
-        strokeWidth={18}
-        strokeOpacity={0.2}
+        strokeWidth={24}
+        strokeOpacity={0.18}
       />
       <RouteStroke
         testID="route-line"
@@ -70,17 +81,18 @@ export const RouteLayers = memo(function RouteLayers({
         tone="fileSource"
         strokeWidth={4}
       />
+      {/* Problem gaps are drawn over their neutral dashes, which have the same phase. */}
       <RouteStroke testID="route-gaps" d={defects.gapPath} tone="textSecondary" {...GAP_PROPS} />
       <RouteStroke d={defects.problemGapPath} tone="warning" {...GAP_PROPS} strokeWidth={3} />
       <RouteStroke testID="route-spikes" d={defects.spikePath} tone="danger" strokeWidth={2} />
       {defects.gapEnds.map((point, index) => (
         <GapMarker key={index} {...point} />
       ))}
+      {finish && <FinishMarker {...finish} />}
+      {start && <StartMarker {...start} />}
       {defects.spikeTips.map((point, index) => (
         <SpikeMarker key={index} {...point} />
       ))}
-      {ends && isInside(ends.finish, viewport) && <FinishMarker {...ends.finish} />}
-      {ends && isInside(ends.start, viewport) && <StartMarker {...ends.start} />}
     </Svg>
   );
 });

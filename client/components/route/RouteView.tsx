@@ -31,7 +31,7 @@ export type { RouteScene };
 
 const DEFAULT_HEIGHT = 220;
 /** Keeps the route clear of the expand button and the scale bar. */
-const ROUTE_PADDING: Size = { width: 44, height: 30 };
+const ROUTE_PADDING: Size = { width: 52, height: 32 };
 
 interface RouteViewProps {
   /** Must be memoized: a new identity projects the whole track again. */

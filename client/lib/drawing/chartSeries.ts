@@ -6,6 +6,8 @@ import type { SampleSeries } from "../workout/model";
 import { downsample, MIN_GAP_SEC, type ChartColumns, type ChartPoint } from "./downsample";
 
 const MIN_GAP_M = 1000;
+/** A series that varies by less than this fraction is constant, apart from rounding error. */
+const MIN_RELATIVE_SPAN = 1e-4;
 
 export interface ChartAxis {
   /** `time` is in seconds from the start, `distance` in meters. */
@@ -33,7 +35,9 @@ export async function buildSeries(
   const lines = await downsample(columns, axis.length, minGapLength, task);
   const values = lines.flat().map(({ value }) => value);
   if (values.length === 0) return null;
-  return { axis, lines, minValue: Math.min(...values), maxValue: Math.max(...values) };
+  const [minValue, maxValue] = [Math.min(...values), Math.max(...values)];
+  const isConstant = maxValue - minValue < Math.abs(maxValue) * MIN_RELATIVE_SPAN;
+  return { axis, lines, minValue: isConstant ? maxValue : minValue, maxValue };
 }
 
 /** Returns `transform` of each value, computed in chunks. */

@@ -1,8 +1,15 @@
+import maxBy from "lodash/maxBy";
+import minBy from "lodash/minBy";
+
 import { forEachChunk, type TaskContext } from "../task";
 import { estimatePositiveMedian } from "../track/quantile";
 
-/** Each bucket contributes its minimum and maximum, so about one point per display point. */
+/** About one bucket per two display points. */
 export const BUCKET_COUNT = 150;
+/** A value is a peak if no bucket within this many on either side exceeds it. */
+const PEAK_RADIUS = 6;
+/** A gap narrower than this many buckets would only fray the line. */
+const MIN_GAP_BUCKETS = 1.5;
 /** A step is a gap when it is this many times longer than the median step. */
 const GAP_MEDIAN_FACTOR = 5;
 /** A step of up to this length is sparse recording, not a gap. */
@@ -22,8 +29,11 @@ export interface ChartColumns {
 }
 
 interface Bucket {
+  firstIndex: number;
   minIndex: number;
   maxIndex: number;
+  sum: number;
+  count: number;
   startX: number;
   endX: number;
 }
@@ -46,6 +56,18 @@ async function findMedianStep({ x, values }: ChartColumns, task: TaskContext): P
   return estimatePositiveMedian(steps, task);
 }
 
+function createBucket(index: number): Bucket {
+  return {
+    firstIndex: index,
+    minIndex: index,
+    maxIndex: index,
+    sum: 0,
+    count: 0,
+    startX: Infinity,
+    endX: 0,
+  };
+}
+
 async function fillBuckets(
   { x, values }: ChartColumns,
   axisLength: number,
@@ -56,10 +78,12 @@ async function fillBuckets(
     for (let index = startIndex; index < endIndex; index++) {
       if (!(x[index] >= 0 && x[index] <= axisLength) || Number.isNaN(values[index])) continue;
       const bucketIndex = Math.round((x[index] / axisLength) * BUCKET_COUNT);
-      buckets[bucketIndex] ??= { minIndex: index, maxIndex: index, startX: Infinity, endX: 0 };
+      buckets[bucketIndex] ??= createBucket(index);
       const bucket = buckets[bucketIndex];
       if (values[index] < values[bucket.minIndex]) bucket.minIndex = index;
-      if (values[index] >= values[bucket.maxIndex]) bucket.maxIndex = index;
+      if (values[index] > values[bucket.maxIndex]) bucket.maxIndex = index;
+      bucket.sum += values[index];
+      bucket.count++;
       bucket.startX = Math.min(bucket.startX, x[index]);
       bucket.endX = Math.max(bucket.endX, x[index]);
     }
@@ -67,9 +91,32 @@ async function fillBuckets(
   return buckets.filter((bucket) => bucket !== null);
 }
 
+/** Returns the bucket's peak and trough if it has either, and otherwise its mean. */
+function getBucketPoints(
+  { x, values }: ChartColumns,
+  buckets: Bucket[],
+  position: number,
+): ChartPoint[] {
+  const { firstIndex, minIndex, maxIndex, sum, count } = buckets[position];
+  const neighbors = buckets.slice(Math.max(0, position - PEAK_RADIUS), position + PEAK_RADIUS + 1);
+  const extremeIndexes = new Set<number>();
+  if (maxBy(neighbors, (bucket) => values[bucket.maxIndex]) === buckets[position]) {
+    extremeIndexes.add(maxIndex);
+  }
+  if (minBy(neighbors, (bucket) => values[bucket.minIndex]) === buckets[position]) {
+    extremeIndexes.add(minIndex);
+  }
+  if (extremeIndexes.size === 0) {
+    return [{ x: x[firstIndex], value: sum / count, recordIndex: firstIndex }];
+  }
+  return [...extremeIndexes]
+    .map((index) => ({ x: x[index], value: values[index], recordIndex: index }))
+    .sort((first, second) => first.x - second.x);
+}
+
 /**
- * Returns the lines between gaps, ascending by `x` within [0, `axisLength`]. Every local extreme
- * that a screen can resolve is kept. `axisLength` must be positive.
+ * Returns the lines between gaps, ascending by `x` within [0, `axisLength`]. Noise is averaged,
+ * and peaks keep their recorded value. `axisLength` must be positive.
  */
 export async function downsample(
   columns: ChartColumns,
@@ -77,23 +124,16 @@ export async function downsample(
   minGapLength: number,
   task: TaskContext,
 ): Promise<ChartPoint[][]> {
-  const { x, values } = columns;
-  const minVisibleLength = axisLength / BUCKET_COUNT / 2;
+  const buckets = await fillBuckets(columns, axisLength, task);
+  if (buckets.length === 0) return [];
   const gapLength = getGapLength(
-    Math.max(minGapLength, minVisibleLength),
+    Math.max(minGapLength, (axisLength / BUCKET_COUNT) * MIN_GAP_BUCKETS),
     await findMedianStep(columns, task),
   );
   const lines: ChartPoint[][] = [];
-  let previousEndX = -Infinity;
-  for (const { minIndex, maxIndex, startX, endX } of await fillBuckets(columns, axisLength, task)) {
-    if (startX - previousEndX > gapLength) lines.push([]);
-    previousEndX = endX;
-    const indexes = [...new Set([minIndex, maxIndex])].sort(
-      (first, second) => x[first] - x[second],
-    );
-    for (const index of indexes) {
-      lines[lines.length - 1].push({ x: x[index], value: values[index], recordIndex: index });
-    }
-  }
+  buckets.forEach(({ startX }, position) => {
+    if (position === 0 || startX - buckets[position - 1].endX > gapLength) lines.push([]);
+    lines[lines.length - 1].push(...getBucketPoints(columns, buckets, position));
+  });
   return lines;
 }

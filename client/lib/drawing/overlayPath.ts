@@ -1,4 +1,5 @@
 import clamp from "lodash/clamp";
+import mean from "lodash/mean";
 
 import type { OverlaySeries } from "../repair/types";
 import { getQuantile } from "../track/quantile";
@@ -12,11 +13,24 @@ const MARGIN_FRACTION = 0.06;
 /** The share of the height that is left free above and below, for the stroke. */
 const INSET_FRACTION = 0.08;
 
+/** Values are averaged over this many display points on either side, so that shapes show. */
+const SMOOTHING_RADIUS_PT = 3;
+const MAX_SMOOTHING_RADIUS = 20;
+
 export interface OverlayLayout {
   /** SVG path data with x = 0 at the series' start; translate it by `left`. */
   path: string;
   left: number;
   pointsPerSec: number;
+}
+
+function smoothValues(values: number[], radius: number): number[] {
+  return values.map((value, index) => {
+    if (Number.isNaN(value)) return NaN;
+    return mean(
+      values.slice(Math.max(0, index - radius), index + radius + 1).filter(Number.isFinite),
+    );
+  });
 }
 
 /** Lays out `series`, normalized to the height of `size`, on the time axis of `reference`. */
@@ -27,19 +41,22 @@ export function layoutOverlaySeries(
 ): OverlayLayout {
   const referenceMs = Math.max(1, reference.values.length - 1) * reference.stepMs;
   const pointsPerMs = (width * (1 - 2 * MARGIN_FRACTION)) / referenceMs;
-  const sortedValues = Float64Array.from(series.values.filter(Number.isFinite)).sort();
+  const pointsPerStep = series.stepMs * pointsPerMs;
+  const radius = Math.min(MAX_SMOOTHING_RADIUS, Math.floor(SMOOTHING_RADIUS_PT / pointsPerStep));
+  const values = smoothValues(series.values, radius);
+  const sortedValues = Float64Array.from(values.filter(Number.isFinite)).sort();
   const low = getQuantile(sortedValues, OUTLIER_FRACTION);
   const high = getQuantile(sortedValues, 1 - OUTLIER_FRACTION);
 
   const lines: Point[][] = [[]];
-  series.values.forEach((value, index) => {
+  values.forEach((value, index) => {
     if (Number.isNaN(value)) {
       lines.push([]);
       return;
     }
     const fraction = high > low ? clamp((value - low) / (high - low), 0, 1) : 0.5;
     lines[lines.length - 1].push({
-      x: index * series.stepMs * pointsPerMs,
+      x: index * pointsPerStep,
       y: height * (1 - INSET_FRACTION - fraction * (1 - 2 * INSET_FRACTION)),
     });
   });

@@ -5,7 +5,7 @@ import type { RouteBreak } from "./breaks";
 import { isInside } from "./pathData";
 import type { Point } from "./projection";
 import type { RouteGeometry } from "./routeGeometry";
-import { buildLinePath, buildRecordPath } from "./routeLine";
+import { buildLinePath, buildRecordPath, isBreakVisible } from "./routeLine";
 import { locateRecord, type Viewport } from "./viewport";
 
 /** Markers closer than this would overlap, so one per grid cell is drawn. */
@@ -50,8 +50,11 @@ export function layoutDefects(
   ranges: readonly IndexRange[],
 ): DefectLayout {
   const gaps = geometry.breaks.filter(
-    ({ kind, fromIndex, toIndex }) =>
-      kind !== "segmentBreak" && contains(ranges, fromIndex) && contains(ranges, toIndex),
+    (gap) =>
+      gap.kind !== "segmentBreak" &&
+      isBreakVisible(geometry, viewport, gap) &&
+      contains(ranges, gap.fromIndex) &&
+      contains(ranges, gap.toIndex),
   );
   const problemLines = joinGaps(gaps.filter(({ kind }) => kind === "problemGap"));
   const gapEnds = problemLines

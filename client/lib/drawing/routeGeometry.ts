@@ -38,8 +38,7 @@ export interface RouteGeometry {
   projection: Projection;
   line: Polyline;
   breaks: RouteBreak[];
-  /** `toIndex` of each break. */
-  breakIndexes: ReadonlySet<number>;
+  breaksByToIndex: ReadonlyMap<number, RouteBreak>;
   spikeLines: SpikeLine[];
   hasExclusions: boolean;
   includedRanges: IndexRange[];
@@ -101,7 +100,7 @@ export async function buildRouteGeometry(
     projection,
     line,
     breaks,
-    breakIndexes,
+    breaksByToIndex: new Map(breaks.map((routeBreak) => [routeBreak.toIndex, routeBreak])),
     spikeLines: (await selectLongest(spikes)).flatMap(
       (spike) => buildSpikeLine(projection, spike) ?? [],
     ),

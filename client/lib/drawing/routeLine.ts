@@ -1,13 +1,26 @@
 import sortedIndex from "lodash/sortedIndex";
 
 import type { IndexRange } from "../ranges";
-import { buildPathData } from "./pathData";
+import type { RouteBreak } from "./breaks";
+import { buildPathData, isInside } from "./pathData";
 import type { Point } from "./projection";
 import type { RouteGeometry } from "./routeGeometry";
 import { locateRecord, type Viewport } from "./viewport";
 
 /** A vertex that moves the line by less than this many display points is skipped. */
 const MIN_DETAIL_PT = 0.35;
+/** A stop or a sparse step shorter than one dash period is drawn solid. */
+const MIN_MINOR_GAP_PT = 8;
+const MIN_END_SEPARATION_PT = 12;
+
+export function isBreakVisible(
+  { projection: { x, y } }: RouteGeometry,
+  viewport: Viewport,
+  { kind, fromIndex, toIndex }: RouteBreak,
+): boolean {
+  const lengthM = Math.hypot(x[toIndex] - x[fromIndex], y[toIndex] - y[fromIndex]);
+  return kind !== "minorGap" || lengthM * viewport.pointsPerMeter >= MIN_MINOR_GAP_PT;
+}
 
 /** Returns the first and last point of `range` that are on the line, or null without any. */
 function findEndIndexes(
@@ -20,14 +33,16 @@ function findEndIndexes(
 }
 
 /** Returns the record indexes of the solid lines in `range`, in time bounded by the geometry. */
-function sliceLine(geometry: RouteGeometry, range: IndexRange, toleranceM: number): number[][] {
+function sliceLine(geometry: RouteGeometry, viewport: Viewport, range: IndexRange): number[][] {
   const endIndexes = findEndIndexes(geometry, range);
   if (!endIndexes) return [];
   const [firstIndex, lastIndex] = endIndexes;
   const { indexes, tolerancesM } = geometry.line;
+  const toleranceM = MIN_DETAIL_PT / viewport.pointsPerMeter;
   const lines = [[firstIndex]];
   const appendVertex = (index: number): void => {
-    if (geometry.breakIndexes.has(index)) lines.push([]);
+    const routeBreak = geometry.breaksByToIndex.get(index);
+    if (routeBreak && isBreakVisible(geometry, viewport, routeBreak)) lines.push([]);
     lines[lines.length - 1].push(index);
   };
   const firstPosition = sortedIndex(indexes, firstIndex + 1);
@@ -56,8 +71,7 @@ export function buildLinePath(
   viewport: Viewport,
   ranges: readonly IndexRange[],
 ): string {
-  const toleranceM = MIN_DETAIL_PT / viewport.pointsPerMeter;
-  const lines = ranges.flatMap((range) => sliceLine(geometry, range, toleranceM));
+  const lines = ranges.flatMap((range) => sliceLine(geometry, viewport, range));
   return buildRecordPath(geometry, viewport, lines);
 }
 
@@ -79,16 +93,22 @@ export function getKeptRanges(geometry: RouteGeometry, trimRange: IndexRange | n
   }));
 }
 
-/** Locates the first and last point of ascending `keptRanges`; null if nothing is kept. */
+/**
+ * Locates the first and last point of ascending `keptRanges`. An end outside the view is null,
+ * and so is the finish of a loop, which the start marker would half cover.
+ */
 export function locateEnds(
   geometry: RouteGeometry,
   viewport: Viewport,
   keptRanges: IndexRange[],
-): { start: Point; finish: Point } | null {
+): { start: Point | null; finish: Point | null } {
   const indexes = keptRanges.flatMap((range) => findEndIndexes(geometry, range) ?? []);
-  if (indexes.length === 0) return null;
+  if (indexes.length === 0) return { start: null, finish: null };
+  const start = locateRecord(geometry.projection, viewport, indexes[0]);
+  const finish = locateRecord(geometry.projection, viewport, indexes[indexes.length - 1]);
+  const isLoop = Math.hypot(finish.x - start.x, finish.y - start.y) < MIN_END_SEPARATION_PT;
   return {
-    start: locateRecord(geometry.projection, viewport, indexes[0]),
-    finish: locateRecord(geometry.projection, viewport, indexes[indexes.length - 1]),
+    start: isInside(start, viewport) ? start : null,
+    finish: isInside(finish, viewport) && !isLoop ? finish : null,
   };
 }

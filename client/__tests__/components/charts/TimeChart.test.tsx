@@ -41,7 +41,7 @@ test("the chart has a spoken summary", async () => {
 test("scrubbing reports the nearest record, then null on release", async () => {
   const onScrub = jest.fn();
   await renderChart(onScrub);
-  act(() => fireGestureHandler(getByGestureTestId("scrub-Power"), [{ x: 350 }]));
+  act(() => fireGestureHandler(getByGestureTestId("chart-scrub"), [{ x: 350 }]));
   expect(onScrub.mock.calls).toEqual([[42], [null]]);
 });
 

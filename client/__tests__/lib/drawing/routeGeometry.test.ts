@@ -52,6 +52,14 @@ describe("gaps", () => {
     expect(layout).toMatchObject({ gapPath: "M50 240L50 180", problemGapPath: "", gapEnds: [] });
   });
 
+  test("a stop without visible length does not interrupt the line", async () => {
+    const stopped = buildTrack({ northM: [0, 150, 153, 300], elapsedSec: [0, 10, 70, 80] });
+    expect(await layoutScene({ track: stopped })).toMatchObject({
+      linePath: "M50 300L50 150L50 147L50 0",
+      gapPath: "",
+    });
+  });
+
   test("a gap outside the trim range is not drawn", async () => {
     expect((await layoutScene({ track }, { startIndex: 0, endIndex: 21 })).gapPath).toBe("");
   });
@@ -89,6 +97,12 @@ describe("kept parts", () => {
   test("a trim cuts at its exact records, between simplified vertices", async () => {
     const { linePath } = await layoutScene({ track: TRACK }, { startIndex: 10, endIndex: 61 });
     expect(linePath).toBe("M50 270L50 120");
+  });
+
+  test("a loop has no finish marker", async () => {
+    const track = buildTrack({ northM: [10, 0, 300, 12] });
+    const { geometry, viewport, keptRanges } = await layoutScene({ track });
+    expect(locateEnds(geometry, viewport, keptRanges).finish).toBeNull();
   });
 
   test("start and finish skip excluded ranges", async () => {

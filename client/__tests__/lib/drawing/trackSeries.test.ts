@@ -17,6 +17,14 @@ describe("downsampling", () => {
     expect(power!.lines.flat()).toContainEqual({ x: 31_337, value: 900, recordIndex: 31_337 });
   });
 
+  test("averages noise between peaks", async () => {
+    const { power } = await buildRunSeries({
+      recordCount: 15_001,
+      power: (index) => (index % 2 ? 100 : 300),
+    });
+    expect(findNearestPoint(power!, 7500).value).toBe(200);
+  });
+
   test("bounds the number of points", async () => {
     const { power } = await buildRunSeries(options);
     expect(power!.lines.flat().length).toBeLessThanOrEqual(2 * (BUCKET_COUNT + 1));
@@ -46,6 +54,11 @@ describe("speed", () => {
     const { speed } = await buildRunSeries({ northM: (index) => 3 * index + (index % 2) });
     expect(speed!.minValue).toBeCloseTo(3, 0);
     expect(speed!.maxValue).toBeCloseTo(3, 0);
+  });
+
+  test("a constant speed is flat despite rounding error", async () => {
+    const { speed } = await buildRunSeries({});
+    expect(speed!.minValue).toBe(speed!.maxValue);
   });
 
   test("ignores a jump", async () => {
