@@ -4,14 +4,17 @@ import { computeStepDistanceM } from "../distance";
 import type { ActivityType } from "../model";
 import type { Steps } from "../steps";
 import { findEdges, MIN_DISPLACEMENT_M, type Edge } from "./edges";
-import { addResidual, getIntervalSec, getLengthM } from "./motion";
+import { addResidual, getIntervalSec, getLengthM, mayContainStop, ZERO_VECTOR } from "./motion";
 
 const MAX_BURST_POINT_COUNT = 60;
 /** For a burst without two sharp edges, which is weaker evidence. */
 const MAX_SHORT_BURST_POINT_COUNT = 10;
 /** The share of its displacement that may remain when a burst is back on the route. */
-const MAX_REMAINING_RATIO = 0.5;
-const MAX_SHORT_BURST_REMAINING_RATIO = 0.3;
+const MAX_REMAINING_RATIO = 0.45;
+/** Over many points, the edges of two unrelated defects are more likely to cancel by chance. */
+const MAX_LONG_BURST_REMAINING_RATIO = 0.2;
+/** The step that cancels an edge must itself deviate by this share of the edge's displacement. */
+const MIN_COUNTERPART_RATIO = 0.6;
 /** The direct path past a burst is at most this much faster than the athlete, plus GPS error. */
 const MAX_BRIDGE_SPEED_RATIO = 2;
 /** A point that is only early or late along the route adds no distance, and is no spike. */
@@ -60,7 +63,9 @@ function findBurstBetweenEdges(steps: Steps, entry: Edge, laterEdges: Edge[]): I
     offset = addResidual(steps, exit.index, offset, exit.speedMps);
     const range = { startIndex: entry.index, endIndex: exit.index };
     const remainingM = getLengthM(offset);
-    const isCancelled = remainingM <= MAX_REMAINING_RATIO * Math.min(entry.offsetM, exit.offsetM);
+    const isShort = exit.index - entry.index <= MAX_SHORT_BURST_POINT_COUNT;
+    const maxRatio = isShort ? MAX_REMAINING_RATIO : MAX_LONG_BURST_REMAINING_RATIO;
+    const isCancelled = remainingM <= maxRatio * Math.min(entry.offsetM, exit.offsetM);
     if (isCancelled && isDetour(steps, range, entry)) burst = range;
     else if (burst) break;
     if (burst && remainingM < MIN_DISPLACEMENT_M) break;
@@ -74,10 +79,10 @@ function findBurstBetweenEdges(steps: Steps, entry: Edge, laterEdges: Edge[]): I
  */
 function findShortBurst(steps: Steps, edge: Edge, minIndex: number): IndexRange | null {
   let bestBurst: IndexRange | null = null;
-  let minRemainingM = MAX_SHORT_BURST_REMAINING_RATIO * edge.offsetM;
+  let minRemainingM = MAX_REMAINING_RATIO * edge.offsetM;
   const firstIndex = Math.max(minIndex, edge.index - MAX_SHORT_BURST_POINT_COUNT);
   for (let index = firstIndex; index <= edge.index + MAX_SHORT_BURST_POINT_COUNT; index++) {
-    if (index === edge.index || !hasStep(steps, index)) continue;
+    if (index === edge.index || !canBeCounterpart(steps, index, edge)) continue;
     const remainingM = getLengthM(addResidual(steps, index, edge.offset, edge.speedMps));
     const burst = {
       startIndex: Math.min(index, edge.index),
@@ -89,6 +94,13 @@ function findShortBurst(steps: Steps, edge: Edge, minIndex: number): IndexRange 
     }
   }
   return bestBurst;
+}
+
+function canBeCounterpart(steps: Steps, index: number, edge: Edge): boolean {
+  if (!hasStep(steps, index)) return false;
+  if (mayContainStop(steps, index)) return true;
+  const residualM = getLengthM(addResidual(steps, index, ZERO_VECTOR, edge.speedMps));
+  return residualM >= MIN_COUNTERPART_RATIO * edge.offsetM;
 }
 
 /** A bad first or last fix has one edge only, with few points between it and the segment's end. */

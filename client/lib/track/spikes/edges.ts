@@ -5,6 +5,7 @@ import { getQuantile, samplePositiveValues } from "../quantile";
 import type { Steps } from "../steps";
 import {
   addResidual,
+  getIntervalSec,
   getLengthM,
   getLocalSpeedMps,
   getSpeedMps,
@@ -68,7 +69,8 @@ function findEdge(steps: Steps, index: number, activityType: ActivityType): Edge
   if (stepSpeedMps < MIN_EDGE_SPEED_RATIO * speedMps) return null;
   const offset = addResidual(steps, index, ZERO_VECTOR, speedMps);
   const offsetM = getLengthM(offset);
-  if (offsetM < MIN_DISPLACEMENT_M) return null;
+  // A bend between sparse points deviates by up to an ordinary step's length.
+  if (offsetM < Math.max(MIN_DISPLACEMENT_M, speedMps * getIntervalSec(steps, index))) return null;
   const isSharp = stepSpeedMps >= MIN_SHARP_EDGE_SPEED_RATIO * speedMps;
   return { index, offset, offsetM, speedMps, isSharp, isTimed };
 }

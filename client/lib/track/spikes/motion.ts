@@ -10,6 +10,8 @@ const MAX_LOCAL_TO_MEDIAN_SPEED_RATIO = 3;
 const VELOCITY_WINDOW_RADIUS = 2;
 /** A faster neighbour is itself a suspect, and predicts nothing. */
 const MAX_NEIGHBOUR_SPEED_RATIO = 2;
+/** A step this much longer than the median interval may contain a stop. */
+const MIN_STOP_INTERVAL_RATIO = 3;
 
 export interface Vector {
   eastM: number;
@@ -33,6 +35,10 @@ function addVectors(first: Vector, second: Vector, secondScale: number = 1): Vec
 export function getIntervalSec(steps: Steps, index: number): number {
   const durationSec = steps.durationSec[index];
   return durationSec > 0 ? durationSec : steps.medianIntervalSec || 1;
+}
+
+export function mayContainStop(steps: Steps, index: number): boolean {
+  return steps.durationSec[index] > MIN_STOP_INTERVAL_RATIO * steps.medianIntervalSec;
 }
 
 /** NaN at the start of a segment and outside the track. */
@@ -72,12 +78,12 @@ function getStepVector({ track, recordIndexes }: Steps, index: number): Vector {
 
 /**
  * Adds to `offset` the part of step `index` that the athlete's movement does not explain. The
- * athlete stood still or kept the velocity of a nearby step, whichever leaves the smaller sum.
+ * athlete kept the velocity of a nearby step, or stopped, whichever leaves the smallest sum.
  */
 export function addResidual(steps: Steps, index: number, offset: Vector, speedMps: number): Vector {
   const sum = addVectors(offset, getStepVector(steps, index));
   const intervalSec = getIntervalSec(steps, index);
-  let smallest = sum;
+  let smallest = mayContainStop(steps, index) ? sum : null;
   for (
     let other = index - VELOCITY_WINDOW_RADIUS;
     other <= index + VELOCITY_WINDOW_RADIUS;
@@ -90,7 +96,7 @@ export function addResidual(steps: Steps, index: number, offset: Vector, speedMp
       getStepVector(steps, other),
       -intervalSec / getIntervalSec(steps, other),
     );
-    if (getLengthM(candidate) < getLengthM(smallest)) smallest = candidate;
+    if (!smallest || getLengthM(candidate) < getLengthM(smallest)) smallest = candidate;
   }
-  return smallest;
+  return smallest ?? sum;
 }
