@@ -1,6 +1,6 @@
-import { getDurationSec } from "../ranges";
 import type { TaskContext } from "../task";
-import { createAlignmentPair, createFit, EVIDENCE_KINDS } from "./matching/evidence";
+import { createAlignmentPair, createFitMeasures } from "./matching/evidence";
+import { EVIDENCE_KINDS } from "./matching/evidenceKinds";
 import { searchOffset } from "./matching/searchOffset";
 import { findBestOverlapOffset } from "./overlap";
 import type { Alignment, RepairSources } from "./types";
@@ -16,10 +16,9 @@ export async function findAlignment(
 ): Promise<Alignment> {
   const pair = await createAlignmentPair(sources, timeZoneShiftSec, task);
   if (!pair) return { offsetSec: 0, evidence: "overlap" };
-  const durationSec = Math.max(1, getDurationSec(pair.workoutWindow));
   for (const kind of EVIDENCE_KINDS) {
-    const measureFit = await createFit(pair, kind, task);
-    const offsetSec = measureFit && (await searchOffset(measureFit, durationSec, kind, task));
+    const measures = await createFitMeasures(pair, kind, task);
+    const offsetSec = measures && (await searchOffset(measures, kind, task));
     if (offsetSec !== null) return { offsetSec, evidence: kind.evidence };
   }
   return {

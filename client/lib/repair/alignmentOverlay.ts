@@ -3,7 +3,8 @@ import sortBy from "lodash/sortBy";
 
 import type { TimeRange } from "../ranges";
 import type { TaskContext } from "../task";
-import { createAlignmentPair, EVIDENCE_KINDS, readSignals } from "./matching/evidence";
+import { createAlignmentPair, readSignals } from "./matching/evidence";
+import { EVIDENCE_KINDS } from "./matching/evidenceKinds";
 import { smoothSignal } from "./matching/filters";
 import type { AlignmentEvidence, AlignmentOverlay, OverlaySeries, RepairSources } from "./types";
 

@@ -8,6 +8,8 @@ import type { ActiveClock } from "../../workout/activeClock";
 
 /** A shorter gap is normal for sparse recording, or for the first fix after a start or pause. */
 export const MIN_GAP_MS = 30_000;
+/** A watch may need this long for its first fix, and the athlete to end the workout. */
+const MAX_NORMAL_END_GAP_MS = 60_000;
 
 /** Active time without route points. The time range is in active time. */
 export interface RouteGap extends TimeRange {
@@ -15,7 +17,7 @@ export interface RouteGap extends TimeRange {
   fromIndex: number | null;
   /** The first point after the gap; null for a missing end. */
   toIndex: number | null;
-  /** False where the route resumes nearby, which is either a stop or an unrecorded loop. */
+  /** False where only a file can tell whether the athlete stood still or moved. */
   isSignalLoss: boolean;
 }
 
@@ -26,24 +28,37 @@ export async function findRouteGaps(
   clock: ActiveClock,
   task: TaskContext,
 ): Promise<RouteGap[]> {
-  const createGap = (
-    fromIndex: number | null,
-    toIndex: number | null,
-    isSignalLoss: boolean,
-  ): RouteGap => ({
-    startMs: fromIndex === null ? 0 : clock.toActiveMs(points.timeMs[fromIndex]),
-    endMs: toIndex === null ? clock.durationMs : clock.toActiveMs(points.timeMs[toIndex]),
-    fromIndex,
-    toIndex,
-    isSignalLoss,
-  });
+  const getActiveMs = (index: number): number => clock.toActiveMs(points.timeMs[index]);
   const timeGaps = (await findGaps(points, activityType, task)).filter(
     ({ cause }) => cause === "signalLoss" || cause === "stop",
   );
-  const innerGaps = sortedUniqBy(timeGaps, (gap) => gap.fromIndex).map((gap) =>
-    createGap(gap.fromIndex, gap.toIndex, gap.cause === "signalLoss"),
+  const innerGaps = sortedUniqBy(timeGaps, (gap) => gap.fromIndex).map(
+    ({ fromIndex, toIndex, cause }): RouteGap => ({
+      startMs: getActiveMs(fromIndex),
+      endMs: getActiveMs(toIndex),
+      fromIndex,
+      toIndex,
+      isSignalLoss: cause === "signalLoss",
+    }),
   );
-  return [createGap(null, 0, true)]
-    .concat(innerGaps, createGap(getRecordCount(points) - 1, null, true))
+  const lastIndex = getRecordCount(points) - 1;
+  const missingStart = createEndGap({
+    startMs: 0,
+    endMs: getActiveMs(0),
+    fromIndex: null,
+    toIndex: 0,
+  });
+  const missingEnd = createEndGap({
+    startMs: getActiveMs(lastIndex),
+    endMs: clock.durationMs,
+    fromIndex: lastIndex,
+    toIndex: null,
+  });
+  return [missingStart, innerGaps, missingEnd]
+    .flat()
     .filter((gap) => gap.endMs - gap.startMs > MIN_GAP_MS);
+}
+
+function createEndGap(gap: Omit<RouteGap, "isSignalLoss">): RouteGap {
+  return { ...gap, isSignalLoss: gap.endMs - gap.startMs > MAX_NORMAL_END_GAP_MS };
 }

@@ -6,54 +6,19 @@ import { mapSeries } from "../../workout/series";
 import { buildReadings } from "../fileSamples";
 import { wrapLongitude } from "../localPlane";
 import { prepareFile } from "../prepareTrack";
-import { MAX_OFFSET_SEC, type AlignmentEvidence, type RepairSources } from "../types";
-import { modelHeartRateResponse, removeTrend, smoothSignal } from "./filters";
+import { MAX_OFFSET_SEC, type RepairSources } from "../types";
+import type { EvidenceKind } from "./evidenceKinds";
+import { extractChanges, modelHeartRateResponse } from "./filters";
 import {
   createCorrelationFit,
   createPositionFit,
-  type MeasureFit,
+  type FitMeasures,
   type PositionSignal,
 } from "./fit";
-import type { SearchLimits } from "./searchOffset";
-import { readFileSeries, readWorkoutSeries, resampleToSeconds, type SignalMetric } from "./signals";
+import { readFileSeries, readWorkoutSeries, resampleToSeconds } from "./signals";
 
 /** Bounds the memory of the signals; a longer workout is matched on its first part. */
 const MAX_WINDOW_MS = 48 * 3_600_000;
-const TREND_RADIUS_SEC = 150;
-/** Keeps a peak wide enough for the coarse search. */
-const SMOOTHING_RADIUS_SEC = 4;
-
-interface EvidenceKind extends SearchLimits {
-  evidence: AlignmentEvidence;
-  /** What is correlated and drawn. Positions are drawn as speed. */
-  fileMetric: SignalMetric;
-  workoutMetric: SignalMetric;
-}
-
-function defineShared(metric: SignalMetric, sensorDelaySec: number): EvidenceKind {
-  return {
-    evidence: metric,
-    fileMetric: metric,
-    workoutMetric: metric,
-    maxResidual: 0.7,
-    sensorDelaySec,
-  };
-}
-
-/** Most precise first. */
-export const EVIDENCE_KINDS: EvidenceKind[] = [
-  { ...defineShared("speed", 2), evidence: "position", maxResidual: 0.15 },
-  defineShared("power", 2),
-  defineShared("heartRate", 2),
-  defineShared("cadence", 5),
-  defineShared("speed", 5),
-  {
-    ...defineShared("power", 20),
-    evidence: "powerAgainstHeartRate",
-    workoutMetric: "heartRate",
-    maxResidual: 0.8,
-  },
-];
 
 /** A timed file and a workout, with the windows over which their signals are compared. */
 export interface AlignmentPair {
@@ -105,25 +70,31 @@ export async function readSignals(
 }
 
 /** Returns null if a source lacks what `kind` compares. */
-export async function createFit(
+export async function createFitMeasures(
   pair: AlignmentPair,
   kind: EvidenceKind,
   task: TaskContext,
-): Promise<MeasureFit | null> {
-  if (kind.evidence === "position") return createRouteFit(pair, task);
+): Promise<FitMeasures | null> {
+  if (kind.evidence === "position") return createRouteFitMeasures(pair, task);
   const signals = await readSignals(pair, kind, task);
   if (!signals) return null;
   const isModeled = kind.evidence === "powerAgainstHeartRate";
   const fileSignal = isModeled ? await modelHeartRateResponse(signals.file, task) : signals.file;
-  const filterSignal = async (signal: Float64Array): Promise<Float64Array> =>
-    removeTrend(await smoothSignal(signal, SMOOTHING_RADIUS_SEC, task), TREND_RADIUS_SEC, task);
-  return createCorrelationFit(await filterSignal(fileSignal), await filterSignal(signals.workout));
+  const measureRobustFit = createCorrelationFit(
+    await extractChanges(fileSignal, task),
+    await extractChanges(signals.workout, task),
+  );
+  // Heart rate drifts against power, so only their changes are comparable.
+  const measurePreciseFit = isModeled
+    ? measureRobustFit
+    : createCorrelationFit(signals.file, signals.workout);
+  return { measureRobustFit, measurePreciseFit };
 }
 
-async function createRouteFit(
+async function createRouteFitMeasures(
   { track, recording: { route }, fileWindow, workoutWindow }: AlignmentPair,
   task: TaskContext,
-): Promise<MeasureFit | null> {
+): Promise<FitMeasures | null> {
   if (!route) return null;
   // The first fix of a route is the one most likely to be wrong.
   const originIndex = Math.floor(route.timeMs.length / 2);
@@ -146,5 +117,7 @@ async function createRouteFit(
   };
   const file = await readPositions(track, fileWindow);
   const workout = await readPositions(route, workoutWindow);
-  return file && workout && createPositionFit(file, workout, route.latitude[originIndex]);
+  if (!file || !workout) return null;
+  const measureFit = createPositionFit(file, workout, route.latitude[originIndex]);
+  return { measureRobustFit: measureFit, measurePreciseFit: measureFit };
 }

@@ -13,15 +13,23 @@ export interface Fit {
   overlapSec: number;
 }
 
-/** Compares the signals at every `strideSec`-th second. */
-export type MeasureFit = (offsetSec: number, strideSec: number) => Fit;
+/** Compares the signals at no more than `sampleCount` evenly spaced seconds. */
+export type MeasureFit = (offsetSec: number, sampleCount: number) => Fit;
+
+export interface FitMeasures {
+  /** Tells a match from chance among all offsets. */
+  measureRobustFit: MeasureFit;
+  /** Locates a match to the second. */
+  measurePreciseFit: MeasureFit;
+}
 
 /**
  * Signals have one value a second. The file's starts MAX_OFFSET_SEC before the workout's and ends
  * as much after it, so that every offset has a counterpart for each of the workout's values.
  */
 export function createCorrelationFit(file: Float64Array, workout: Float64Array): MeasureFit {
-  return (offsetSec, strideSec) => {
+  return (offsetSec, sampleCount) => {
+    const strideSec = Math.ceil(workout.length / sampleCount);
     const shift = MAX_OFFSET_SEC - offsetSec;
     let count = 0;
     let fileSum = 0;
@@ -65,7 +73,8 @@ export function createPositionFit(
 ): MeasureFit {
   const longitudeScale = Math.cos(originLatitude * RADIANS_PER_DEGREE);
   const maxErrorDegrees = MAX_POSITION_ERROR_M / METERS_PER_DEGREE;
-  return (offsetSec, strideSec) => {
+  return (offsetSec, sampleCount) => {
+    const strideSec = Math.ceil(workout.latitude.length / sampleCount);
     const shift = MAX_OFFSET_SEC - offsetSec;
     let count = 0;
     let errorSum = 0;

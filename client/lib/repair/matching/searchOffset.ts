@@ -1,11 +1,10 @@
 import maxBy from "lodash/maxBy";
-import minBy from "lodash/minBy";
 import range from "lodash/range";
 import sortBy from "lodash/sortBy";
 
 import type { TaskContext } from "../../task";
 import { MAX_OFFSET_SEC } from "../types";
-import type { Fit, MeasureFit } from "./fit";
+import type { Fit, FitMeasures, MeasureFit } from "./fit";
 
 /** The cost of a search is bounded by these counts, whatever the workout's duration. */
 const COARSE_SAMPLE_COUNT = 600;
@@ -18,9 +17,14 @@ const MIN_OVERLAP_SEC = 120;
 const MIN_OVERLAP_FRACTION = 0.4;
 /** Residuals this far apart in time count as independent. */
 const INDEPENDENT_INTERVAL_SEC = 30;
-/** Log-likelihood ratios: about two standard errors, and well beyond chance among all offsets. */
+/** A correlation spends this many observations on its means and scale. */
+const FITTED_PARAMETER_COUNT = 3;
+/** A difference in significance of about two standard errors. */
 const MIN_DISTINCTION = 4;
-const MIN_SIGNIFICANCE = 16;
+/** Unrelated recordings rarely reach this at any offset. */
+const MIN_SIGNIFICANCE = 15;
+/** Less is needed to confirm the clocks, since few offsets can do so by chance. */
+const MIN_UNSHIFTED_SIGNIFICANCE = 9;
 /** No sensor is exact, so smaller residuals do not tell offsets apart. */
 const RESIDUAL_FLOOR = 1e-4;
 
@@ -36,49 +40,67 @@ interface Candidate extends Fit {
 
 /** Returns null without a confident match, and 0 if the best offset is within its uncertainty. */
 export async function searchOffset(
-  measureFit: MeasureFit,
-  durationSec: number,
+  { measureRobustFit, measurePreciseFit }: FitMeasures,
   { maxResidual, sensorDelaySec }: SearchLimits,
   task: TaskContext,
 ): Promise<number | null> {
-  const measureOffsets = async (
-    offsetsSec: number[],
-    sampleCount: number,
-  ): Promise<Candidate[]> => {
-    const strideSec = Math.ceil(durationSec / sampleCount);
-    const candidates: Candidate[] = [];
-    for (const offsetSec of offsetsSec) {
-      candidates.push({ offsetSec, ...measureFit(offsetSec, strideSec) });
-      await task.yieldIfDue();
-    }
-    return candidates;
-  };
+  const coarseOffsetsSec = listOffsets(0, MAX_OFFSET_SEC, COARSE_STEP_SEC);
   const coarse = await measureOffsets(
-    listOffsets(0, MAX_OFFSET_SEC, COARSE_STEP_SEC),
+    measureRobustFit,
+    coarseOffsetsSec,
     COARSE_SAMPLE_COUNT,
+    task,
   );
   const peaks: Candidate[] = [];
-  for (const { offsetSec } of findPeaks(coarse)) {
-    const fine = await measureOffsets(
-      listOffsets(offsetSec, COARSE_STEP_SEC * 1.5, 1),
-      FINE_SAMPLE_COUNT,
-    );
-    peaks.push(minBy(fine, (candidate) => candidate.residual) as Candidate);
-  }
-
+  for (const peak of findPeaks(coarse))
+    peaks.push(await refineOffset(measureRobustFit, peak.offsetSec, task));
   const [best, ...rivals] = sortBy(peaks, (peak) => -computeSignificance(peak));
-  if (!best || best.residual > maxResidual || computeSignificance(best) < MIN_SIGNIFICANCE)
-    return null;
-  const isAsGoodAsBest = (other: Candidate): boolean =>
-    computeSignificance(best) - computeSignificance({ ...other, overlapSec: best.overlapSec }) <
-    MIN_DISTINCTION;
-  const [unshifted] = await measureOffsets([0], FINE_SAMPLE_COUNT);
-  if (Math.abs(best.offsetSec) <= sensorDelaySec || isAsGoodAsBest(unshifted)) return 0;
+  if (!best || best.residual > maxResidual) return null;
+
+  const significance = computeSignificance(best);
+  const precise = await refineOffset(measurePreciseFit, best.offsetSec, task);
+  if (Math.abs(precise.offsetSec) <= sensorDelaySec) {
+    return significance >= MIN_UNSHIFTED_SIGNIFICANCE ? 0 : null;
+  }
+  if (significance < MIN_SIGNIFICANCE) return null;
+  if (!beatsUnshifted(best, measureRobustFit) && !beatsUnshifted(precise, measurePreciseFit))
+    return 0;
   // Repeated intervals or laps can match equally well at several offsets.
-  const isAmbiguous = rivals.some(
-    (rival) => computeSignificance(best) - computeSignificance(rival) < MIN_DISTINCTION,
-  );
-  return isAmbiguous ? null : best.offsetSec;
+  return rivals.every((rival) => isDistinctlyBetter(best, rival)) ? precise.offsetSec : null;
+}
+
+async function measureOffsets(
+  measureFit: MeasureFit,
+  offsetsSec: number[],
+  sampleCount: number,
+  task: TaskContext,
+): Promise<Candidate[]> {
+  const candidates: Candidate[] = [];
+  for (const offsetSec of offsetsSec) {
+    candidates.push({ offsetSec, ...measureFit(offsetSec, sampleCount) });
+    await task.yieldIfDue();
+  }
+  return candidates;
+}
+
+async function refineOffset(
+  measureFit: MeasureFit,
+  offsetSec: number,
+  task: TaskContext,
+): Promise<Candidate> {
+  const offsetsSec = listOffsets(offsetSec, COARSE_STEP_SEC, 1);
+  const candidates = await measureOffsets(measureFit, offsetsSec, FINE_SAMPLE_COUNT, task);
+  return sortBy(candidates, (candidate) => candidate.residual)[0];
+}
+
+/** Compares residuals only: a longer overlap is no reason to move a clock. */
+function beatsUnshifted(fit: Fit, measureFit: MeasureFit): boolean {
+  const { residual } = measureFit(0, FINE_SAMPLE_COUNT);
+  return isDistinctlyBetter(fit, { residual, overlapSec: fit.overlapSec });
+}
+
+function isDistinctlyBetter(fit: Fit, other: Fit): boolean {
+  return computeSignificance(fit) - computeSignificance(other) >= MIN_DISTINCTION;
 }
 
 function listOffsets(centerSec: number, radiusSec: number, stepSec: number): number[] {
@@ -88,7 +110,8 @@ function listOffsets(centerSec: number, radiusSec: number, stepSec: number): num
 
 /** The log-likelihood ratio against unrelated signals; it grows with both fit and overlap. */
 function computeSignificance({ residual, overlapSec }: Fit): number {
-  return (-Math.log(Math.max(residual, RESIDUAL_FLOOR)) * overlapSec) / INDEPENDENT_INTERVAL_SEC;
+  const observationCount = overlapSec / INDEPENDENT_INTERVAL_SEC - FITTED_PARAMETER_COUNT;
+  return -Math.log(Math.max(residual, RESIDUAL_FLOOR)) * observationCount;
 }
 
 function findPeaks(candidates: Candidate[]): Candidate[] {
