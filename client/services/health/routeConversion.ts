@@ -1,6 +1,5 @@
 import { forEachChunk, type TaskContext } from "@/lib/task";
 import { allocateTrack, getRecordCount, type Track } from "@/lib/track/model";
-import { sortByTime } from "@/lib/track/timeOrder";
 
 import type { RouteResult } from "./healthStore";
 
@@ -18,13 +17,15 @@ export interface LocationReader<Location> {
   getElevationM(location: Location): number;
 }
 
-/** Joins `routes` in time order; each becomes a segment. */
+/** Joins `routes` in time order; each becomes a segment, and no point is dropped. */
 export async function toRouteResult<Location extends Position>(
   routes: readonly (readonly Location[])[],
   reader: LocationReader<Location>,
   task: TaskContext,
 ): Promise<RouteResult> {
-  const segments = routes.filter((locations) => locations.length > 0);
+  const segments = routes
+    .filter((locations) => locations.length > 0)
+    .sort(([first], [second]) => reader.getTimeMs(first) - reader.getTimeMs(second));
   if (segments.length === 0) return { status: "none" };
 
   const track = allocateTrack(segments.reduce((count, { length }) => count + length, 0));
@@ -43,7 +44,7 @@ export async function toRouteResult<Location extends Position>(
     };
     await forEachChunk(task, locations.length, copyLocations, POINT_CHUNK_SIZE);
   }
-  return { status: "available", track: await sortByTime({ ...track, segmentStartIndexes }, task) };
+  return { status: "available", track: { ...track, segmentStartIndexes } };
 }
 
 export async function mapRoutePoints<Location>(

@@ -15,6 +15,7 @@ import {
   writeDraft,
 } from "@test/health/recordings";
 import { task } from "@test/task";
+import { buildTrack } from "@test/trackBuilders";
 
 const UNKNOWN_UUID = "00000000-0000-4000-8000-000000000000";
 
@@ -165,6 +166,13 @@ describe.each(STORE_HARNESSES)("%s", (_name, createHarness) => {
       });
       const uuid = await writeDraft(harness.store, draft);
       expect((await readRecording(harness.store, uuid)).samples).toEqual(samples);
+    });
+
+    it("reads back a first point that is days before the others", async () => {
+      const route = buildTrack({ elapsedSec: [0, 300_000, 300_001, 300_002] });
+      const draft = createDraft(createBareRun(createRange(0, 300_003)), { route });
+      const uuid = await writeDraft(harness.store, draft);
+      expect((await readRecording(harness.store, uuid)).route).toEqual(route);
     });
 
     it("keeps a hike a hike", async () => {

@@ -1,12 +1,7 @@
 import sortBy from "lodash/sortBy";
 
-import type { TimeRange } from "@/lib/ranges";
-import {
-  getActiveDurationSec,
-  type Workout,
-  type WorkoutDetail,
-  type WorkoutDraft,
-} from "@/lib/workout/model";
+import { getDurationSec, type TimeRange } from "@/lib/ranges";
+import type { Workout, WorkoutDetail, WorkoutDraft } from "@/lib/workout/model";
 
 import type { HealthStore } from "../healthStore";
 import { formatRepairTag, listDraftContents, type RepairTag } from "../repairTag";
@@ -61,10 +56,8 @@ export function toTimeRange(sample: { startDate: Date; endDate: Date }): TimeRan
 function findUnsupportedDetails(snapshot: WorkoutSnapshot, pauses: TimeRange[]): WorkoutDetail[] {
   const details: WorkoutDetail[] = [];
   // Some apps record a shorter duration without the events that say when they paused.
-  const activeDurationSec = getActiveDurationSec({ ...toTimeRange(snapshot), pauses });
-  if (activeDurationSec - snapshot.duration.quantity > DURATION_TOLERANCE_SEC) {
-    details.push("pauses");
-  }
+  const pausedSec = getDurationSec(toTimeRange(snapshot)) - snapshot.duration.quantity;
+  if (pauses.length === 0 && pausedSec > DURATION_TOLERANCE_SEC) details.push("pauses");
   const legTypes = new Set(snapshot.activities?.map(({ activityType }) => activityType));
   if (legTypes.size > 1) details.push("multisportLegs");
   return details;
