@@ -37,7 +37,7 @@ export async function getAvailability(
   return AVAILABILITIES[await healthConnect.getSdkStatus()] ?? "unavailable";
 }
 
-/** Initializes the client and returns the current grants. Neither step uses the read quota. */
+/** Initializes the client and returns the current grants. */
 export async function connect(healthConnect: HealthConnectLibrary): Promise<Grants> {
   const availability = await getAvailability(healthConnect);
   if (availability !== "available") {
