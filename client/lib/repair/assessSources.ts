@@ -1,7 +1,8 @@
 import type { TaskContext } from "../task";
-import { getRecordCount } from "../track/model";
+import { computeStatistics } from "../track/statistics";
 import { createActiveClock } from "../workout/activeClock";
 import type { WorkoutRecording } from "../workout/model";
+import { DISTANCE_TOLERANCE } from "./findings";
 import { findRouteGaps } from "./gaps/routeGaps";
 import {
   findSourceBlockers,
@@ -29,6 +30,8 @@ interface RouteDefects {
   hasSignalLoss: boolean;
   /** Includes stops, which a file may show to be unrecorded loops. */
   hasGaps: boolean;
+  /** The watch measured more than its route shows, even with the spikes. */
+  hasUnmappedDistance: boolean;
 }
 
 /** Tells Repair Setup what the chosen file and workout allow. Either may be missing. */
@@ -51,9 +54,11 @@ export async function assessSources(
 
   const assessMode = (mode: RepairMode): ModeAssessment => {
     const sourceBlockers = findSourceBlockers(mode, contents);
+    const preferred = getPreferredMetricSources(mode);
+    if (mode === "removeSpikes" && defects.hasUnmappedDistance) preferred.distance = "workout";
     return {
       blocker: findContentBlocker(mode, contents) ?? defectBlockers[mode] ?? null,
-      defaultMetricSources: resolveMetricSources(getPreferredMetricSources(mode), sourceBlockers),
+      defaultMetricSources: resolveMetricSources(preferred, sourceBlockers),
       sourceBlockers,
     };
   };
@@ -69,18 +74,21 @@ async function findRouteDefects(
   recording: WorkoutRecording | null,
   task: TaskContext,
 ): Promise<RouteDefects> {
-  if (!recording?.route) return { hasSpikes: false, hasSignalLoss: false, hasGaps: false };
+  if (!recording?.route)
+    return { hasSpikes: false, hasSignalLoss: false, hasGaps: false, hasUnmappedDistance: false };
   const { activityType } = recording.workout;
   const preparation = { activityType, shouldRemoveSpikes: true, shiftSec: 0 };
   const { track, removedSpikes } = await prepareTrack(recording.route, preparation, task);
   const points = await selectPoints(track, task);
   const clock = createActiveClock(recording.workout);
-  const gaps =
-    getRecordCount(points) > 0 ? await findRouteGaps(points, activityType, clock, task) : [];
+  const gaps = await findRouteGaps(points, activityType, clock, task);
+  const { distanceM } = await computeStatistics(recording.route, activityType, task);
   return {
     hasSpikes: removedSpikes.length > 0,
     hasSignalLoss: gaps.some((gap) => gap.isSignalLoss),
     hasGaps: gaps.length > 0,
+    hasUnmappedDistance:
+      gaps.length > 0 && (recording.workout.distanceM ?? 0) > distanceM * (1 + DISTANCE_TOLERANCE),
   };
 }
 

@@ -1,11 +1,12 @@
 import type { TimeRange } from "../ranges";
 import type { TaskContext } from "../task";
-import { allocateTrack, getRecordCount, type Track } from "../track/model";
+import { allocateTrack, type Track } from "../track/model";
 import type { Spike } from "../track/types";
 import { clipRoute } from "./clipRoute";
 import type { RepairContext } from "./context";
 import { estimateTimes } from "./estimateTimes";
 import { fillGaps } from "./gaps/fillGaps";
+import { countSignalLosses } from "./gaps/routeGaps";
 import { doesModeRepairRoute } from "./metricSources";
 import { prepareTrack, type PreparedTrack } from "./prepareTrack";
 import { accumulateSamples } from "./runningTotal";
@@ -48,8 +49,7 @@ export async function buildRoutes(
       measuredPoints: fileRoute.points,
     };
   }
-  const route =
-    mode === "fillGaps" ? await fillRoute(ownRoute, fileRoute, context, task) : ownRoute;
+  const route = await fillOrCountGaps(ownRoute, fileRoute, context, task);
   return { route, measuredPoints: route.points };
 }
 
@@ -85,19 +85,20 @@ async function clipPreparedTrack(
   return { ...EMPTY_ROUTE, ...clipped, removedSpikes, untimedCount: untimedPointCount };
 }
 
-async function fillRoute(
+async function fillOrCountGaps(
   ownRoute: Route,
   fileRoute: Route,
-  { attributes, clock }: RepairContext,
+  { options, attributes, clock }: RepairContext,
   task: TaskContext,
 ): Promise<Route> {
-  if (getRecordCount(ownRoute.points) === 0) return ownRoute;
-  const filled = await fillGaps(
-    ownRoute.points,
-    fileRoute,
-    { activityType: attributes.activityType, clock },
-    task,
-  );
+  const { activityType } = attributes;
+  if (options.mode === "removeSpikes") {
+    return {
+      ...ownRoute,
+      unfilledCount: await countSignalLosses(ownRoute.points, activityType, clock, task),
+    };
+  }
+  const filled = await fillGaps(ownRoute.points, fileRoute, { activityType, clock }, task);
   // An estimated time can fall on the end of the workout.
   const { points } = await clipRoute(filled.points, attributes, clock, task);
   return { ...ownRoute, ...filled, points, hasEstimatedTimes: fileRoute.hasEstimatedTimes };

@@ -1,5 +1,3 @@
-import sumBy from "lodash/sumBy";
-
 import { getRecordCount } from "../track/model";
 import { isOnFoot, type WorkoutDraft } from "../workout/model";
 import type { Route } from "./buildRoutes";
@@ -8,7 +6,7 @@ import type { RepairFile, RepairNote, RepairTimelines, RepairWarning } from "./t
 
 const MIN_OVERLAP_FRACTION = 0.5;
 /** Two healthy GPS recordings of one activity differ by up to about 2%. */
-const DISTANCE_TOLERANCE = 0.03;
+export const DISTANCE_TOLERANCE = 0.03;
 /** A plan cuts corners and omits small detours. */
 const ROUTE_LENGTH_TOLERANCE = 0.1;
 
@@ -39,7 +37,8 @@ export function findRouteWarnings(
 ): RepairWarning[] {
   const { mode, metricSources } = options;
   const warnings: RepairWarning[] = [];
-  if (route.unfilledCount > 0) warnings.push({ code: "unfilledGaps", count: route.unfilledCount });
+  if (mode === "fillGaps" && route.unfilledCount > 0)
+    warnings.push({ code: "unfilledGaps", count: route.unfilledCount });
   const workoutDistanceM = recording?.workout.distanceM;
   if (!workoutDistanceM || !draft.route) return warnings;
 
@@ -47,12 +46,11 @@ export function findRouteWarnings(
     mode === "replaceRoute" &&
     route.hasEstimatedTimes &&
     Math.abs(routeDistanceM / workoutDistanceM - 1) > ROUTE_LENGTH_TOLERANCE;
-  // A route with dropouts is shorter than the watch's distance by more than its spikes explain.
-  const spikeDistanceM = sumBy(route.removedSpikes, (spike) => spike.addedDistanceM);
   const isRouteIncomplete =
     mode === "removeSpikes" &&
     metricSources.distance === "gpx" &&
-    routeDistanceM < (workoutDistanceM - spikeDistanceM) * (1 - DISTANCE_TOLERANCE);
+    route.unfilledCount > 0 &&
+    routeDistanceM < workoutDistanceM * (1 - DISTANCE_TOLERANCE);
   if (isPlanOff || isRouteIncomplete) {
     warnings.push({ code: "routeLengthMismatch", routeDistanceM, workoutDistanceM });
   }

@@ -12,7 +12,7 @@ import type { ActiveClock } from "../../workout/activeClock";
 import { computeColumn, getSortedTimeRange } from "../records";
 import { buildPatch } from "./buildPatch";
 import type { FillSource } from "./findJoin";
-import { findRouteGaps, MIN_GAP_MS } from "./routeGaps";
+import { findRouteGaps, countSignalLosses } from "./routeGaps";
 
 /** A recording's clock is trusted to about a minute; within that, position decides. */
 const RECORDED_TIME_TOLERANCE_MS = 60_000;
@@ -26,7 +26,7 @@ export interface FilledRoute {
   unfilledCount: number;
 }
 
-/** Both tracks are sorted by time, not empty, and hold only points in active time. */
+/** Both tracks are sorted by time and hold only points in active time. */
 export async function fillGaps(
   route: Track,
   file: { points: Track; hasEstimatedTimes: boolean },
@@ -43,28 +43,25 @@ export async function fillGaps(
   };
   const parts: Track[] = [];
   const filledTimeRanges: TimeRange[] = [];
-  let unfilledCount = 0;
+  let standstillCount = 0;
   let startIndex = 0;
   for (const gap of await findRouteGaps(route, activityType, clock, task)) {
     // A planned route is no evidence of movement, so it cannot tell a stop from a loop.
     if (file.hasEstimatedTimes && !gap.isSignalLoss) continue;
     const patch = await buildPatch(route, gap, source, clock, task);
-    if (patch === null && gap.isSignalLoss) unfilledCount++;
+    if (patch === "standstill" && gap.isSignalLoss) standstillCount++;
     if (patch === null || patch === "standstill") continue;
 
     const endIndex = gap.toIndex ?? getRecordCount(route);
-    const patchRange = getSortedTimeRange(patch);
-    const missingMs =
-      gap.endMs -
-      gap.startMs -
-      (clock.toActiveMs(patchRange.endMs) - clock.toActiveMs(patchRange.startMs));
-    if (!file.hasEstimatedTimes && missingMs > 2 * MIN_GAP_MS) unfilledCount++;
     parts.push(sliceTrack(route, { startIndex, endIndex }), patch);
-    filledTimeRanges.push(patchRange);
+    filledTimeRanges.push(getSortedTimeRange(patch));
     startIndex = endIndex;
   }
   parts.push(sliceTrack(route, { startIndex, endIndex: getRecordCount(route) }));
-  return { points: await joinParts(parts, task), filledTimeRanges, unfilledCount };
+  const points = await joinParts(parts, task);
+  const unfilledCount =
+    (await countSignalLosses(points, activityType, clock, task)) - standstillCount;
+  return { points, filledTimeRanges, unfilledCount };
 }
 
 /** Each part continues the segment of the part before it. */

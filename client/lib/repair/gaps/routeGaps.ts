@@ -7,7 +7,7 @@ import { getRecordCount, type ActivityType, type Track } from "../../track/model
 import type { ActiveClock } from "../../workout/activeClock";
 
 /** A shorter gap is normal for sparse recording, or for the first fix after a start or pause. */
-export const MIN_GAP_MS = 30_000;
+const MIN_GAP_MS = 30_000;
 /** A watch may need this long for its first fix, and the athlete to end the workout. */
 const MAX_NORMAL_END_GAP_MS = 60_000;
 
@@ -21,13 +21,14 @@ export interface RouteGap extends TimeRange {
   isSignalLoss: boolean;
 }
 
-/** `points` is sorted by time, not empty, and every record has a position. */
+/** `points` is sorted by time, and every record has a position. */
 export async function findRouteGaps(
   points: Track,
   activityType: ActivityType,
   clock: ActiveClock,
   task: TaskContext,
 ): Promise<RouteGap[]> {
+  if (getRecordCount(points) === 0) return [];
   const getActiveMs = (index: number): number => clock.toActiveMs(points.timeMs[index]);
   const timeGaps = (await findGaps(points, activityType, task)).filter(
     ({ cause }) => cause === "signalLoss" || cause === "stop",
@@ -57,6 +58,16 @@ export async function findRouteGaps(
   return [missingStart, innerGaps, missingEnd]
     .flat()
     .filter((gap) => gap.endMs - gap.startMs > MIN_GAP_MS);
+}
+
+export async function countSignalLosses(
+  points: Track,
+  activityType: ActivityType,
+  clock: ActiveClock,
+  task: TaskContext,
+): Promise<number> {
+  const gaps = await findRouteGaps(points, activityType, clock, task);
+  return gaps.filter((gap) => gap.isSignalLoss).length;
 }
 
 function createEndGap(gap: Omit<RouteGap, "isSignalLoss">): RouteGap {

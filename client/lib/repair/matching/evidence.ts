@@ -15,7 +15,7 @@ import {
   type FitMeasures,
   type PositionSignal,
 } from "./fit";
-import { readFileSeries, readWorkoutSeries, resampleToSeconds } from "./signals";
+import { readTrackSeries, readWorkoutSeries, resampleToSeconds } from "./signals";
 
 /** Bounds the memory of the signals; a longer workout is matched on its first part. */
 const MAX_WINDOW_MS = 48 * 3_600_000;
@@ -61,7 +61,7 @@ export async function readSignals(
   task: TaskContext,
 ): Promise<{ file: Float64Array; workout: Float64Array } | null> {
   const workoutSeries = await readWorkoutSeries(recording, workoutMetric, task);
-  const fileSeries = workoutSeries && (await readFileSeries(track, fileMetric, task));
+  const fileSeries = workoutSeries && (await readTrackSeries(track, fileMetric, task));
   if (!workoutSeries || !fileSeries) return null;
   return {
     file: await resampleToSeconds(fileSeries, fileWindow, task),

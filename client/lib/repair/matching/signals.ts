@@ -18,8 +18,8 @@ const BRIDGED_INTERVAL_COUNT = 3;
 const MIN_BRIDGED_SEC = 15;
 const MAX_BRIDGED_SEC = 120;
 
-/** `track` is sorted by time and has at least two records. */
-export async function readFileSeries(
+/** `track` is sorted by time and not empty. */
+export async function readTrackSeries(
   track: Track,
   metric: SignalMetric,
   task: TaskContext,
@@ -37,13 +37,15 @@ export async function readFileSeries(
 }
 
 export async function readWorkoutSeries(
-  { samples }: WorkoutRecording,
+  { samples, route }: WorkoutRecording,
   metric: SignalMetric,
   task: TaskContext,
 ): Promise<SampleSeries | undefined> {
   if (samples[metric]) return samples[metric];
-  if (metric === "speed") return convertToRate(samples.distance, 1000, task);
-  return metric === "cadence" ? convertToRate(samples.steps, 60_000, task) : undefined;
+  if (metric === "cadence") return convertToRate(samples.steps, 60_000, task);
+  if (metric !== "speed") return undefined;
+  if (samples.distance) return convertToRate(samples.distance, 1000, task);
+  return route ? readTrackSeries(route, metric, task) : undefined;
 }
 
 /** Returns one value for each second of `window`, and NaN where the series has no reading nearby. */
