@@ -2,6 +2,7 @@ import { t } from "i18next";
 
 import type { TimeRange } from "@/lib/ranges";
 import type { ActivityType } from "@/lib/track/model";
+import { isOnFoot } from "@/lib/workout/model";
 
 export type Units = "metric" | "imperial";
 
@@ -12,6 +13,8 @@ const METERS_PER_SHORT_UNIT: Record<Units, number> = { metric: 1, imperial: METE
 const MIN_LONG_DISTANCE = 0.1;
 /** Slower than this, a pace is too large to mean anything. */
 const MIN_PACE_SPEED_MPS = 0.2;
+/** Up to this duration, "75 s" reads faster than "1 min 15 s". */
+const MAX_PLAIN_SECONDS = 99;
 
 export interface FormatterOptions {
   units: Units;
@@ -44,16 +47,14 @@ export interface Formatter {
   formatClock(seconds: number): string;
   /** "5 min 6 s": the two largest units. */
   formatDuration(seconds: number): string;
+  /** "+44 s" or "−2 h". */
+  formatShift(seconds: number): string;
   /** "Sat 9 Jan", with the year unless it is the current one. */
   formatDate(timeMs: number): string;
   formatMonth(timeMs: number): string;
   formatTime(timeMs: number): string;
   formatDateTime(timeMs: number): string;
   formatTimeRange(range: TimeRange): string;
-}
-
-export function isOnFoot(activityType: ActivityType): boolean {
-  return activityType === "run" || activityType === "walk";
 }
 
 function createMeasurement(value: string, unit: string): Measurement {
@@ -71,6 +72,7 @@ function formatClock(seconds: number): string {
 
 function formatDuration(seconds: number): string {
   const total = Math.round(seconds);
+  if (total <= MAX_PLAIN_SECONDS) return createMeasurement(String(total), t("units.seconds")).text;
   const parts = [
     { value: Math.floor(total / 86_400), unit: t("units.days") },
     { value: Math.floor((total % 86_400) / 3600), unit: t("units.hours") },
@@ -78,7 +80,6 @@ function formatDuration(seconds: number): string {
     { value: total % 60, unit: t("units.seconds") },
   ];
   const firstIndex = parts.findIndex((part) => part.value > 0);
-  if (firstIndex === -1) return createMeasurement("0", t("units.seconds")).text;
   return parts
     .slice(firstIndex, firstIndex + 2)
     .filter((part) => part.value > 0)
@@ -156,10 +157,17 @@ export function createFormatter({
     formatEnergy: (energy) => createMeasurement(formatInteger(energy), t("units.kilocalories")),
     formatClock,
     formatDuration,
+    formatShift: (seconds) =>
+      `${seconds < 0 ? "−" : seconds > 0 ? "+" : ""}${formatDuration(Math.abs(seconds))}`,
     formatDate,
     formatMonth: (timeMs) => month.format(timeMs),
     formatTime: (timeMs) => time.format(timeMs),
     formatDateTime: (timeMs) => `${formatDate(timeMs)}, ${time.format(timeMs)}`,
     formatTimeRange: ({ startMs, endMs }) => `${time.format(startMs)} – ${time.format(endMs)}`,
   };
+}
+
+/** Joins the parts of a caption, leaving out those that are absent. */
+export function joinCaption(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(" · ");
 }

@@ -1,6 +1,8 @@
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import type { HealthStoreName } from "@/services/health/healthStore";
+
 import { en } from "./en";
 
 declare module "i18next" {
@@ -17,4 +19,9 @@ export function initializeI18n(): void {
     // React Native renders text as text, so HTML escaping would only corrupt names.
     interpolation: { escapeValue: false },
   });
+}
+
+/** Makes `$t(health.name)` and its siblings in the catalogue name this phone's health store. */
+export function selectHealthStoreWording(name: HealthStoreName): void {
+  i18next.addResourceBundle("en", "translation", { health: en.healthStores[name] });
 }

@@ -13,7 +13,8 @@ interface ValueSliderProps {
   valueText: string;
   minimum: number;
   maximum: number;
-  step?: number;
+  lowerLimit?: number;
+  upperLimit?: number;
   /** The side of the thumb whose track is emphasized. */
   filledSide?: "start" | "end" | "none";
   onChange: (value: number) => void;
@@ -25,7 +26,8 @@ export function ValueSlider({
   valueText,
   minimum,
   maximum,
-  step = 1,
+  lowerLimit,
+  upperLimit,
   filledSide = "start",
   onChange,
 }: ValueSliderProps): ReactElement {
@@ -38,7 +40,9 @@ export function ValueSlider({
       value={value}
       minimumValue={minimum}
       maximumValue={maximum}
-      step={step}
+      lowerLimit={lowerLimit}
+      upperLimit={upperLimit}
+      step={1}
       onValueChange={onChange}
       minimumTrackTintColor={filledSide === "start" ? palette.textPrimary : trackColor}
       maximumTrackTintColor={filledSide === "end" ? palette.textPrimary : trackColor}

@@ -1,69 +1,39 @@
-import { LinearGradient } from "expo-linear-gradient";
-import type { PropsWithChildren, ReactElement, ReactNode, Ref } from "react";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "@/constants/layout";
-import { applyOpacity } from "@/constants/palettes";
-import { usePalette } from "@/context/PaletteContext";
 import { useContentPadding } from "@/hooks/useContentPadding";
 
-import { ScreenBackground } from "./ScreenBackground";
+import { Screen, type ScreenProps } from "./Screen";
 
-interface ScrollScreenProps {
+interface ScrollScreenProps extends ScreenProps {
   /** Stays above the scrolling content. */
   pinnedHeader?: ReactNode;
-  /** The screen's actions, pinned above the safe area. */
-  footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
 }
 
 export function ScrollScreen({
   pinnedHeader,
   footer,
-  scrollRef,
   children,
 }: PropsWithChildren<ScrollScreenProps>): ReactElement {
-  const padding = useContentPadding();
+  const padding = useContentPadding(!!footer);
   return (
-    <ScreenBackground>
+    <Screen footer={footer}>
       {pinnedHeader && (
         <View style={[styles.pinnedHeader, { paddingTop: padding.paddingTop }]}>
           {pinnedHeader}
         </View>
       )}
       <ScrollView
-        ref={scrollRef}
         contentContainerStyle={[
           styles.content,
           padding,
           !!pinnedHeader && styles.belowPinnedHeader,
-          !!footer && styles.aboveFooter,
         ]}
       >
         {children}
       </ScrollView>
-      {footer && <ScreenFooter>{footer}</ScreenFooter>}
-    </ScreenBackground>
-  );
-}
-
-function ScreenFooter({ children }: PropsWithChildren): ReactElement {
-  const { backgroundBottom } = usePalette();
-  const insets = useSafeAreaInsets();
-  return (
-    <View
-      style={[
-        styles.footer,
-        { backgroundColor: backgroundBottom, paddingBottom: Math.max(insets.bottom, SPACING.lg) },
-      ]}
-    >
-      <LinearGradient
-        colors={[applyOpacity(backgroundBottom, 0), backgroundBottom]}
-        style={styles.footerFade}
-      />
-      {children}
-    </View>
+    </Screen>
   );
 }
 
@@ -71,14 +41,4 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.lg },
   pinnedHeader: { zIndex: 1, paddingHorizontal: SPACING.lg },
   belowPinnedHeader: { paddingTop: SPACING.lg },
-  aboveFooter: { paddingBottom: SPACING.xl },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-  footerFade: {
-    position: "absolute",
-    top: -SPACING.xl,
-    left: 0,
-    right: 0,
-    height: SPACING.xl,
-    pointerEvents: "none",
-  },
 });

@@ -1,28 +1,53 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "@/constants/layout";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 
 import { AppText } from "../AppText";
+import { ScalePressable } from "../controls/ScalePressable";
 
-export function SectionTitle({ title }: { title: string }): ReactElement {
+export interface SectionTitleProps {
+  title: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function SectionTitle({ title, action }: SectionTitleProps): ReactElement {
   return (
-    <AppText role="heading" variant="label" color="textSecondary" style={styles.title}>
-      {title}
-    </AppText>
+    <View style={styles.heading}>
+      <AppText role="heading" variant="label" color="textSecondary" style={styles.title}>
+        {title}
+      </AppText>
+      {action && (
+        <ScalePressable aria-label={action.label} onPress={action.onPress} style={styles.action}>
+          <AppText variant="captionStrong">{action.label}</AppText>
+        </ScalePressable>
+      )}
+    </View>
   );
 }
 
-export function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+export function Section({
+  children,
+  ...titleProps
+}: PropsWithChildren<SectionTitleProps>): ReactElement {
   return (
-    <View>
-      <SectionTitle title={title} />
+    <View style={styles.section}>
+      <SectionTitle {...titleProps} />
       <View style={styles.content}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  // The heading is as tall as a touch target, which already spaces it from what is above.
+  section: { marginTop: -SPACING.md },
+  heading: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center" },
+  title: { flex: 1, paddingTop: SPACING.sm },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+    paddingLeft: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
   content: { gap: SPACING.sm },
 });

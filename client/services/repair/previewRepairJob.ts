@@ -6,9 +6,12 @@ import { selectJob, updateJobRow } from "../database/jobTable";
 import type { Services } from "../services";
 import { isJobEditable, type RepairJob } from "./model";
 import { computeFingerprint, planRepair, type PlannedRepair } from "./planRepair";
+import { doesReplacementExist } from "./writeConflict";
 
 export interface RepairPreview extends PlannedRepair {
   job: RepairJob;
+  /** Another job has written this activity, so the write would be refused. */
+  hasReplacement: boolean;
 }
 
 /**
@@ -24,6 +27,8 @@ export async function previewRepairJob(
   const readyPlan = planned.plan.status === "ready" ? planned.plan : null;
   const route = readyPlan?.draft.route;
   const thumbnail = route ? await buildThumbnail(route, [], services.createTask(options)) : null;
+  const hasReplacement =
+    readyPlan !== null && (await doesReplacementExist(services, readyPlan.draft));
 
   const job = await services.database.runTransaction(async (connection) => {
     const currentJob = await selectJob(connection, jobId);
@@ -38,5 +43,5 @@ export async function previewRepairJob(
     if (isDraft) trackEvent(services, "repairPreviewed");
     return selectJob(connection, jobId);
   });
-  return { ...planned, job };
+  return { ...planned, job, hasReplacement };
 }

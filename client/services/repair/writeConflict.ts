@@ -2,7 +2,7 @@ import { getDurationSec, getOverlapSec } from "@/lib/ranges";
 import type { ReadyRepair } from "@/lib/repair/types";
 import type { TaskOptions } from "@/lib/task";
 import type { Workout, WorkoutDraft } from "@/lib/workout/model";
-import { selectJob, selectJobsByState } from "../database/jobTable";
+import { selectJobsByState } from "../database/jobTable";
 import { HealthError } from "../health/healthStore";
 import type { Services } from "../services";
 import { getNearbyPeriod, readAllWorkouts } from "../workouts/listWorkouts";
@@ -11,16 +11,6 @@ import { computeFingerprint, planRepair } from "./planRepair";
 
 /** Two workouts that share more than this part of the shorter one are the same activity. */
 const DUPLICATE_OVERLAP_FRACTION = 0.5;
-
-/** Returns why `writeRepairJob` would refuse the previewed job, or null. Changes nothing. */
-export async function findWriteConflict(
-  services: Services,
-  jobId: string,
-  options?: TaskOptions,
-): Promise<WriteConflict | null> {
-  const outcome = await checkWrite(services, await selectJob(services.database, jobId), options);
-  return typeof outcome === "string" ? outcome : null;
-}
 
 /** Returns the plan that Preview showed, or the conflict. Rejects with `repairBlocked`. */
 export async function checkWrite(
@@ -41,10 +31,16 @@ export async function checkWrite(
       details: { blocker: plan.blocker },
     });
   }
-  const candidates = await readNearbyWorkouts(services, plan.draft);
-  return candidates.some((workout) => isDuplicate(workout, plan.draft))
-    ? "replacementExists"
-    : plan;
+  return (await doesReplacementExist(services, plan.draft)) ? "replacementExists" : plan;
+}
+
+/** Whether another job has already written the activity of `draft`. */
+export async function doesReplacementExist(
+  services: Services,
+  draft: WorkoutDraft,
+): Promise<boolean> {
+  const candidates = await readNearbyWorkouts(services, draft);
+  return candidates.some((workout) => isDuplicate(workout, draft));
 }
 
 function isDuplicate(workout: Workout, draft: WorkoutDraft): boolean {

@@ -1,7 +1,6 @@
 import { HealthError } from "@/services/health/healthStore";
 import { getRepairJob, updateRepairJob } from "@/services/repair/jobs";
 import { previewRepairJob } from "@/services/repair/previewRepairJob";
-import { findWriteConflict } from "@/services/repair/writeConflict";
 import { writeRepairJob } from "@/services/repair/writeRepairJob";
 import { createTestServices, type TestServices } from "@test/createTestServices";
 import {
@@ -121,19 +120,19 @@ describe("failure", () => {
 describe("conflicts", () => {
   test("finds none for an unchanged target", async () => {
     const { id } = await createPreviewedJob(services);
-    expect(await findWriteConflict(services, id)).toBeNull();
+    expect((await writeRepairJob(services, id)).error).toBeNull();
   });
 
   test("finds a deleted target", async () => {
     const { id } = await createPreviewedJob(services);
     await services.healthStore.removeWorkout("original");
-    expect(await findWriteConflict(services, id)).toBe("targetDeleted");
+    expect((await writeRepairJob(services, id)).error?.code).toBe("targetDeleted");
   });
 
   test("finds a target whose route arrived after Preview", async () => {
     const { id } = await createPreviewedJob(services);
     await addWorkout(services, { hasRoute: true });
-    expect(await findWriteConflict(services, id)).toBe("targetChanged");
+    expect((await writeRepairJob(services, id)).error?.code).toBe("targetChanged");
   });
 
   test("accepts a changed target after another preview", async () => {
@@ -158,13 +157,13 @@ describe("conflicts", () => {
     await writeRepairJob(services, (await createPreviewedJob(services, "newFromGpx")).id);
     const { id } = await createPreviewedJob(services, "newFromGpx");
     await services.healthStore.setPermissions({ read: "notRequested" });
-    expect(await findWriteConflict(services, id)).toBe("replacementExists");
+    expect((await previewRepairJob(services, id)).hasReplacement).toBe(true);
   });
 
   test("ignores a replacement that the user deleted", async () => {
     const earlierJob = await writeRepairJob(services, (await createPreviewedJob(services)).id);
     await services.healthStore.removeWorkout(earlierJob.resultWorkoutUuid!);
     const { id } = await createPreviewedJob(services);
-    expect(await findWriteConflict(services, id)).toBeNull();
+    expect((await writeRepairJob(services, id)).error).toBeNull();
   });
 });

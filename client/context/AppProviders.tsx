@@ -1,0 +1,33 @@
+import { StatusBar } from "expo-status-bar";
+import { useSyncExternalStore, type PropsWithChildren, type ReactElement } from "react";
+
+import { ToastHost } from "@/components/feedback/Toast";
+import { OverlayProvider } from "@/components/surface/Overlay";
+import type { Services } from "@/services/services";
+
+import { AppearanceContext, usePalette } from "./PaletteContext";
+import { ServicesContext } from "./ServicesContext";
+import { UnitsContext } from "./UnitsContext";
+
+export function AppProviders({
+  services,
+  children,
+}: PropsWithChildren<{ services: Services }>): ReactElement {
+  const { subscribe, getSnapshot } = services.settings;
+  const { appearance, units } = useSyncExternalStore(subscribe, getSnapshot);
+  return (
+    <ServicesContext value={services}>
+      <AppearanceContext value={appearance}>
+        <UnitsContext value={units}>
+          <ThemedStatusBar />
+          <OverlayProvider>{children}</OverlayProvider>
+          <ToastHost />
+        </UnitsContext>
+      </AppearanceContext>
+    </ServicesContext>
+  );
+}
+
+function ThemedStatusBar(): ReactElement {
+  return <StatusBar style={usePalette().isDark ? "light" : "dark"} />;
+}

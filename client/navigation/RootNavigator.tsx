@@ -1,0 +1,115 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { IconButton } from "@/components/controls/IconButton";
+import type { Palette } from "@/constants/palettes";
+import { usePalette } from "@/context/PaletteContext";
+import { useSettings } from "@/hooks/useSettings";
+import { FileDetailScreen } from "@/screens/fileDetail/FileDetailScreen";
+import { ImportProvider } from "@/screens/import/ImportProvider";
+import { OnboardingScreen } from "@/screens/OnboardingScreen";
+import { PreviewScreen } from "@/screens/preview/PreviewScreen";
+import { PrivacyScreen } from "@/screens/PrivacyScreen";
+import { RepairSetupScreen } from "@/screens/repairSetup/RepairSetupScreen";
+import { ResultScreen } from "@/screens/result/ResultScreen";
+import { SegmentDetailScreen } from "@/screens/segmentDetail/SegmentDetailScreen";
+import { TrimScreen } from "@/screens/trim/TrimScreen";
+import { WorkoutDetailScreen } from "@/screens/workoutDetail/WorkoutDetailScreen";
+
+import { HEADER_OPTIONS } from "./headerOptions";
+import { SystemEventListener } from "./SystemEventListener";
+import { TabNavigator } from "./TabNavigator";
+import type { RootStackParamList } from "./types";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function createNavigationTheme(palette: Palette): Theme {
+  const baseTheme = palette.isDark ? DarkTheme : DefaultTheme;
+  return {
+    ...baseTheme,
+    colors: {
+      ...baseTheme.colors,
+      primary: palette.textPrimary,
+      text: palette.textPrimary,
+      background: palette.backgroundTop,
+      card: palette.backgroundTop,
+    },
+  };
+}
+
+export function RootNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { onboardingDone } = useSettings();
+
+  return (
+    <NavigationContainer theme={createNavigationTheme(palette)}>
+      <SystemEventListener />
+      <ImportProvider>
+        <Stack.Navigator
+          screenOptions={({ navigation }) => ({
+            ...HEADER_OPTIONS,
+            headerBackVisible: false,
+            headerLeft: () => (
+              <IconButton
+                icon="chevron-left"
+                label={t("common.back")}
+                onPress={navigation.goBack}
+              />
+            ),
+          })}
+        >
+          {onboardingDone ? (
+            <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+          ) : (
+            <Stack.Screen
+              name="Onboarding"
+              component={OnboardingScreen}
+              options={{ headerShown: false }}
+            />
+          )}
+          <Stack.Screen name="FileDetail" component={FileDetailScreen} options={{ title: "" }} />
+          <Stack.Screen
+            name="SegmentDetail"
+            component={SegmentDetailScreen}
+            options={({ route }) => ({
+              title: t("track.segmentTitle", { number: route.params.segmentIndex + 1 }),
+            })}
+          />
+          <Stack.Screen
+            name="Trim"
+            component={TrimScreen}
+            options={{ title: t("trim.title"), gestureEnabled: false }}
+          />
+          <Stack.Screen
+            name="WorkoutDetail"
+            component={WorkoutDetailScreen}
+            options={{ title: "" }}
+          />
+          <Stack.Screen
+            name="RepairSetup"
+            component={RepairSetupScreen}
+            options={{ title: t("setup.title"), fullScreenGestureEnabled: false }}
+          />
+          <Stack.Screen
+            name="Preview"
+            component={PreviewScreen}
+            options={{ title: t("preview.title") }}
+          />
+          <Stack.Screen
+            name="Result"
+            component={ResultScreen}
+            options={{ title: t("result.title") }}
+          />
+          <Stack.Screen
+            name="Privacy"
+            component={PrivacyScreen}
+            options={{ title: t("privacy.title") }}
+          />
+        </Stack.Navigator>
+      </ImportProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import { focusManager } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { Linking } from "react-native";
+
+import { useServices } from "@/context/ServicesContext";
+import { subscribeToPrivacyRationale } from "@/services/health/privacyRationale";
+import { retryPendingRollbacks } from "@/services/repair/rollback";
+
+/** Reacts to Health Connect's request for the privacy policy and to a return to the foreground. */
+export function SystemEventListener(): null {
+  const services = useServices();
+  const navigation = useNavigation();
+
+  useEffect(
+    () => subscribeToPrivacyRationale(Linking, () => navigation.navigate("Privacy")),
+    [navigation],
+  );
+
+  useEffect(
+    () =>
+      focusManager.subscribe((isInForeground) => {
+        if (isInForeground) void retryPendingRollbacks(services);
+      }),
+    [services],
+  );
+  return null;
+}

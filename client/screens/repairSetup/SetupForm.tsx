@@ -1,0 +1,102 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/controls/Button";
+import { showToast } from "@/components/feedback/Toast";
+import { ScrollScreen } from "@/components/surface/ScrollScreen";
+import { useSaveRepairJob } from "@/hooks/useSaveRepairJob";
+import { findMissingSource } from "@/services/repair/findMissingSource";
+
+import { DataOptions } from "./DataOptions";
+import { ModeOptions } from "./ModeOptions";
+import { SourceSection, type SourceKind } from "./SourceSection";
+import { TimingSection } from "./TimingSection";
+import { useRepairSetup, type SetupChoices } from "./useRepairSetup";
+
+interface SetupFormProps {
+  jobId: string | undefined;
+  initialChoices: SetupChoices;
+  onPreview: (jobId: string) => void;
+}
+
+export function SetupForm({ jobId, initialChoices, onPreview }: SetupFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const repairSetup = useRepairSetup(initialChoices);
+  const { setup, loaded, error, hasChanges, setOptions } = repairSetup;
+  const { options } = setup;
+  const saving = useSaveRepairJob(jobId);
+  const [openPicker, setOpenPicker] = useState<SourceKind | null>(null);
+  const isLoading = !loaded && !error;
+  const missingSource = findMissingSource(setup);
+  const hasUnsavedChanges =
+    hasChanges && JSON.stringify(saving.variables) !== JSON.stringify(setup);
+
+  useEffect(
+    () =>
+      navigation.addListener("beforeRemove", () => {
+        if (!hasUnsavedChanges || missingSource) return;
+        saving.mutate(setup);
+        showToast(t("setup.draftSaved"), "success");
+      }),
+    [navigation, hasUnsavedChanges, missingSource, saving, setup, t],
+  );
+
+  async function openPreview(): Promise<void> {
+    if (jobId && !hasChanges) return onPreview(jobId);
+    // A rejection is already reported by a toast.
+    const job = await saving.mutateAsync(setup).catch(() => null);
+    if (job) onPreview(job.id);
+  }
+
+  return (
+    <ScrollScreen
+      footer={
+        missingSource && !isLoading ? (
+          <Button
+            variant="accent"
+            icon="search"
+            label={t(`setup.choose.${missingSource}`)}
+            onPress={() => setOpenPicker(missingSource)}
+          />
+        ) : (
+          <Button
+            variant="accent"
+            icon="eye"
+            label={t("setup.preview")}
+            isBusy={isLoading || saving.isPending}
+            isDisabled={!!loaded?.assessment.modes[options.mode].blocker}
+            onPress={openPreview}
+          />
+        )
+      }
+    >
+      <ModeOptions
+        loaded={loaded}
+        selectedMode={isLoading ? null : options.mode}
+        onSelect={repairSetup.selectMode}
+      />
+      <SourceSection
+        repairSetup={repairSetup}
+        openPicker={openPicker}
+        onOpenPicker={setOpenPicker}
+      />
+      {loaded && !missingSource && (
+        <>
+          <TimingSection
+            key={`${setup.fileId} ${setup.targetWorkoutUuid}`}
+            loaded={loaded}
+            options={options}
+            onChange={setOptions}
+          />
+          <DataOptions
+            assessment={loaded.assessment.modes[options.mode]}
+            options={options}
+            onChange={setOptions}
+          />
+        </>
+      )}
+    </ScrollScreen>
+  );
+}

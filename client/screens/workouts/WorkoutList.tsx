@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import groupBy from "lodash/groupBy";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { PillGroup } from "@/components/controls/PillGroup";
+import { WorkoutListEnd } from "@/components/health/WorkoutListEnd";
+import { WorkoutRow } from "@/components/rows/WorkoutRow";
+import { ListScreen } from "@/components/surface/ListScreen";
+import { useWorkoutPages } from "@/hooks/useWorkoutPages";
+import { ROUTE_FILTERS, type RouteFilter } from "@/services/workouts/listFilteredWorkouts";
+
+import { useGroupTitle } from "./useGroupTitle";
+
+export function WorkoutList(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getGroupTitle = useGroupTitle();
+  const [filter, setFilter] = useState<RouteFilter>("all");
+  const pages = useWorkoutPages(filter);
+  const refreshing = useMutation({ mutationFn: () => pages.refetch({ throwOnError: true }) });
+
+  const groups = groupBy(pages.data?.items, (item) => getGroupTitle(item.workout.startMs));
+  const sections = Object.entries(groups).map(([title, items]) => ({
+    key: title,
+    title,
+    data: items.map((item) => ({
+      key: item.workout.uuid,
+      render: () => (
+        <WorkoutRow
+          item={item}
+          onPress={() => navigation.navigate("WorkoutDetail", { workoutUuid: item.workout.uuid })}
+        />
+      ),
+    })),
+  }));
+
+  function loadNextPage(): void {
+    if (pages.hasNextPage && !pages.isError && !pages.data?.isAtEndOfRecent) {
+      void pages.fetchNextPage({ cancelRefetch: !pages.isFetchingNextPage });
+    }
+  }
+
+  return (
+    <ListScreen
+      before={
+        <PillGroup
+          label={t("workouts.filter")}
+          options={ROUTE_FILTERS.map((value) => ({ value, label: t(`workouts.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+      sections={sections}
+      after={<WorkoutListEnd pages={pages} filter={filter} />}
+      refresh={{ isRefreshing: refreshing.isPending, onRefresh: () => refreshing.mutate() }}
+      onEndReached={loadNextPage}
+    />
+  );
+}
