@@ -7,3 +7,13 @@ export function assertFileSize(sizeBytes: number): void {
     throw new ImportError("fileTooLarge", `The content exceeds ${MAX_FILE_SIZE_BYTES} bytes.`);
   }
 }
+
+export function concatenateBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
+  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}

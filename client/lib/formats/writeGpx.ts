@@ -13,7 +13,8 @@ import {
 import type { AppendBytes } from "./bytes";
 import { validateValue } from "./values";
 
-const BATCH_RECORD_COUNT = 64;
+/** Small enough that a batch can also be deflated within one task. */
+const BATCH_RECORD_COUNT = 32;
 /** Enough for the 17 significant digits of a double just below 1e-6. */
 const SMALL_NUMBER_DECIMAL_COUNT = 23;
 

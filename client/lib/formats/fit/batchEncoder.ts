@@ -1,5 +1,6 @@
 import { strToU8 } from "fflate";
 
+import { concatenateBytes } from "../bytes";
 import {
   TIMESTAMP_FIELD_NUMBER,
   TIMESTAMP_SIZE_BYTES,
@@ -43,12 +44,7 @@ export function encodeBatch(messages: FitMessage[]): Uint8Array<ArrayBuffer> {
     appendMessage(definition, bytes);
   }
 
-  const file = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    file.set(part, offset);
-    offset += part.length;
-  }
+  const file = concatenateBytes(parts);
   new DataView(file.buffer).setUint32(4, file.length - FILE_HEADER.length, true);
   return file;
 }

@@ -2,20 +2,20 @@ import { decodeXML } from "entities/decode";
 import { XMLParser, type MatcherView } from "fast-xml-parser";
 
 import { ImportError } from "../types";
+import { compactBatch, FOLDED_LEAF_PREFIX } from "./compactBatch";
 
 export const MAX_NESTING_DEPTH = 64;
 const MAX_TEXT_LENGTH = 4096;
+const MAX_CACHED_NAME_COUNT = 256;
 
 /** Stands for the document, or for an element that an earlier batch left open. */
 const ANCESTOR_TAG = "<ancestor>";
 const BATCH_END_NAME = "routemend-batch-end";
 
-/** Parsing time follows the element count, and no reader needs these wrappers. */
-const WRAPPER_TAG = /<\/?(?:[\w.-]+:)?(?:extensions|TrackPointExtension)(?:\s[^<>]*)?>/g;
-const INDENTATION = />\s+</g;
-
 /** Values still contain their character references; see `getAttribute`. */
 export type XmlAttributes = Record<string, string | undefined>;
+
+const NO_ATTRIBUTES: XmlAttributes = {};
 
 /** Names are local names in lower case. `parentName` is "" for the root. */
 export interface ElementHandler {
@@ -29,7 +29,8 @@ export function getAttribute(attributes: XmlAttributes, name: string): string {
 }
 
 /** Resolves XML's five entities and character references. DOCTYPE entities stay as written. */
-function decodeText(text: string): string {
+function decodeText(rawText: string): string {
+  const text = rawText.length > MAX_TEXT_LENGTH ? rawText.slice(0, MAX_TEXT_LENGTH) : rawText;
   return (text.includes("&") ? decodeXML(text) : text).trim();
 }
 
@@ -43,6 +44,8 @@ export class ElementStream {
   /** Text of the innermost open element; null once it has a child. */
   private leafText: string | null = null;
   private remainingAncestorCount = 0;
+  private foldedLeaves: { name: string; text: string }[] = [];
+  private readonly localNames = new Map<string, string>();
   private readonly handler: ElementHandler;
 
   private readonly parser = new XMLParser({
@@ -53,6 +56,11 @@ export class ElementStream {
     processEntities: false,
     trimValues: false,
     jPath: false,
+    // Runs for each attribute in order, repeated names included, before updateTag.
+    attributeValueProcessor: (name, text) => {
+      if (name[0] === FOLDED_LEAF_PREFIX) this.foldedLeaves.push({ name, text });
+      return null;
+    },
     updateTag: (name, path, attributes) => {
       this.handleTag(name, (path as MatcherView).getDepth(), attributes);
       return false;
@@ -73,11 +81,10 @@ export class ElementStream {
 
   /** `batch` comes from BatchSplitter. */
   parseBatch(batch: string): void {
-    const content = batch.replace(WRAPPER_TAG, "").replace(INDENTATION, "><");
     this.remainingAncestorCount = this.openNames.length;
     const ancestors = ANCESTOR_TAG.repeat(this.remainingAncestorCount);
     try {
-      this.parser.parse(`${ancestors}${content}<${BATCH_END_NAME}/>`);
+      this.parser.parse(`${ancestors}${compactBatch(batch)}<${BATCH_END_NAME}/>`);
     } catch (cause) {
       if (cause instanceof ImportError) throw cause;
       throw new ImportError("malformedXml", `The XML is not well-formed: ${cause}`, { cause });
@@ -97,18 +104,35 @@ export class ElementStream {
         details: { maxDepth: MAX_NESTING_DEPTH },
       });
     }
-    const name = qualifiedName.slice(qualifiedName.indexOf(":") + 1).toLowerCase();
+    const name = this.getLocalName(qualifiedName);
     this.handler.onElementStart(name, attributes, this.openNames[depth - 2]);
     this.openNames.push(name);
     this.leafText = "";
+    if (this.foldedLeaves.length > 0) this.reportFoldedLeaves(name);
+  }
+
+  private reportFoldedLeaves(parentName: string): void {
+    for (let index = 0; index < this.foldedLeaves.length; index++) {
+      const leaf = this.foldedLeaves[index];
+      const name = this.getLocalName(leaf.name);
+      this.handler.onElementStart(name, NO_ATTRIBUTES, parentName);
+      this.handler.onElementEnd(name, decodeText(leaf.text), parentName);
+    }
+    this.foldedLeaves = [];
+    this.leafText = null;
+  }
+
+  private getLocalName(qualifiedName: string): string {
+    const cachedName = this.localNames.get(qualifiedName);
+    if (cachedName) return cachedName;
+    const name = qualifiedName.slice(qualifiedName.lastIndexOf(":") + 1).toLowerCase();
+    if (this.localNames.size < MAX_CACHED_NAME_COUNT) this.localNames.set(qualifiedName, name);
+    return name;
   }
 
   private handleText(text: string, depth: number): void {
     if (this.leafText === null || depth !== this.openNames.length) return;
-    this.leafText += text;
-    if (this.leafText.length > MAX_TEXT_LENGTH) {
-      this.leafText = this.leafText.slice(0, MAX_TEXT_LENGTH);
-    }
+    if (this.leafText.length < MAX_TEXT_LENGTH) this.leafText += text;
   }
 
   /** The parser has no callback for end tags; the depth of the next tag implies them. */
