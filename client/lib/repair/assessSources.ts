@@ -92,7 +92,7 @@ async function findRouteDefects(
   };
 }
 
-/** Prefers the mode that changes least. Without a file, assumes that a suitable one is chosen next. */
+/** Prefers the mode that changes least. Assumes that a missing source is chosen next. */
 function recommendMode(
   { file, workoutMetrics }: SourceContents,
   defects: RouteDefects,

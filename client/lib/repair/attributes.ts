@@ -6,15 +6,29 @@ import type { TaskContext } from "../task";
 import { findGaps } from "../track/gaps";
 import type { ActivityType, Track } from "../track/model";
 import type { Workout, WorkoutAttributes } from "../workout/model";
+import type { PreparedTrack } from "./prepareTrack";
 import { countPoints, getSortedTimeRange } from "./records";
+import type { RepairInput } from "./types";
 
-export function copyAttributes(workout: Workout): WorkoutAttributes {
+/** Returns the new workout's attributes, or null if neither source has times. */
+export async function buildAttributes(
+  { options, file: source, recording }: RepairInput,
+  file: PreparedTrack | null,
+  task: TaskContext,
+): Promise<WorkoutAttributes | null> {
+  const original = recording && copyAttributes(recording.workout);
+  if (!source || !file?.timeRange || (original && !options.shouldExtendToFile)) return original;
+  const fileAttributes = await createFileAttributes(file.track, source.activityType, task);
+  return original ? extendAttributes(original, fileAttributes) : fileAttributes;
+}
+
+function copyAttributes(workout: Workout): WorkoutAttributes {
   const { uuid, sourceName, repairJobId, originalUuid, ...attributes } = workout;
   return attributes;
 }
 
 /** `track` is sorted by time. The totals are left for the samples to set. */
-export async function createFileAttributes(
+async function createFileAttributes(
   track: Track,
   activityType: ActivityType,
   task: TaskContext,
@@ -34,10 +48,7 @@ export async function createFileAttributes(
 }
 
 /** Widens the bounds to the file's, with the file's pauses in the added parts. */
-export function extendAttributes(
-  original: WorkoutAttributes,
-  file: WorkoutAttributes,
-): WorkoutAttributes {
+function extendAttributes(original: WorkoutAttributes, file: WorkoutAttributes): WorkoutAttributes {
   const startMs = Math.min(original.startMs, file.startMs);
   const endMs = Math.max(original.endMs, file.endMs);
   const pauses = [

@@ -2,7 +2,7 @@ import { getDurationSec, getOverlapSec } from "../ranges";
 import type { TaskContext } from "../task";
 import { createActiveClock, type ActiveClock } from "../workout/activeClock";
 import type { WorkoutAttributes, WorkoutRecording, WorkoutSamples } from "../workout/model";
-import { copyAttributes, createFileAttributes, extendAttributes } from "./attributes";
+import { buildAttributes } from "./attributes";
 import { findSourceBlockers, resolveMetricSources } from "./metricSources";
 import type { PreparedTrack } from "./prepareTrack";
 import { sliceByTime } from "./records";
@@ -43,25 +43,17 @@ export function getTimelines(
 
 /** Returns the blocker instead if the sources do not allow the repair. */
 export async function createContext(
-  { options, file: source, recording }: RepairInput,
+  input: RepairInput,
   file: PreparedTrack | null,
   task: TaskContext,
 ): Promise<RepairContext | RepairBlocker> {
+  const { options, recording } = input;
   const contents = await findContents(file, recording, task);
   const blocker = findContentBlocker(options.mode, contents);
   if (blocker) return blocker;
   if (getTimelines(file, recording).overlapFraction === 0) return "noOverlap";
 
-  const needsFileAttributes = !recording || options.shouldExtendToFile;
-  const fileAttributes =
-    needsFileAttributes && source && file?.timeRange
-      ? await createFileAttributes(file.track, source.activityType, task)
-      : null;
-  const original = recording && copyAttributes(recording.workout);
-  const attributes =
-    original && fileAttributes
-      ? extendAttributes(original, fileAttributes)
-      : (original ?? fileAttributes);
+  const attributes = await buildAttributes(input, file, task);
   if (!attributes) return "fileHasNoTimes";
 
   // A metric that the file has only outside the workout's bounds is taken from the workout.

@@ -3,25 +3,18 @@ import sortedLastIndex from "lodash/sortedLastIndex";
 
 import type { TaskContext } from "../../task";
 import { computeStepDistanceM } from "../../track/distance";
-import { allocateTrack, getRecordCount, type Track } from "../../track/model";
+import { getRecordCount, type Track } from "../../track/model";
 import { sliceTrack } from "../../track/selection";
 import type { ActiveClock } from "../../workout/activeClock";
-import { wrapLongitude } from "../localPlane";
-import { computeColumn, filterRecords, someIndex } from "../records";
+import { filterRecords, someIndex } from "../records";
+import { blendPoints, type PatchEnd } from "./blendPoints";
 import { findJoin, type FillSource, type Join } from "./findJoin";
 import type { RouteGap } from "./routeGaps";
 
-/** The position difference at a join fades out over this time. */
-const BLEND_DURATION_MS = 60_000;
 /** A file point this close to a join would duplicate the watch's point. */
 const JOIN_CLEARANCE_MS = 250;
 /** Position noise while standing still stays within this radius. */
 const STANDSTILL_RADIUS_M = 50;
-
-/** One end of a patch: the file's active time `activeMs` becomes `targetMs`. */
-interface PatchEnd extends Join {
-  targetMs: number;
-}
 
 /**
  * Returns the file's points for `gap`, adjusted in time and position to meet the route. Returns
@@ -38,14 +31,8 @@ export async function buildPatch(
   if (!ends) return null;
   const [start, end] = ends;
   const range = {
-    startIndex: sortedLastIndex(
-      source.activeMs,
-      start.activeMs + (gap.fromIndex === null ? -1 : JOIN_CLEARANCE_MS),
-    ),
-    endIndex: sortedIndex(
-      source.activeMs,
-      end.activeMs - (gap.toIndex === null ? -1 : JOIN_CLEARANCE_MS),
-    ),
+    startIndex: sortedIndex(source.activeMs, start.activeMs + start.clearanceMs),
+    endIndex: sortedLastIndex(source.activeMs, end.activeMs - end.clearanceMs),
   };
   if (range.startIndex >= range.endIndex) return null;
   const points = sliceTrack(source.points, range);
@@ -82,15 +69,20 @@ async function findPatchEnds(
   const isEndOpen = gap.toIndex === null || (!endJoin && fileEndMs < gap.endMs);
   if (!(startJoin || isStartOpen) || !(endJoin || isEndOpen) || !(startJoin || endJoin))
     return null;
-  const start = startJoin ? { ...startJoin, targetMs: gap.startMs } : createOpenEnd(fileStartMs);
-  const end = endJoin ? { ...endJoin, targetMs: gap.endMs } : createOpenEnd(fileEndMs);
+  const start = startJoin ? createJoinedEnd(startJoin, gap.startMs) : createOpenEnd(fileStartMs);
+  const end = endJoin ? createJoinedEnd(endJoin, gap.endMs) : createOpenEnd(fileEndMs);
   return start.activeMs < end.activeMs && start.targetMs < end.targetMs ? [start, end] : null;
+}
+
+function createJoinedEnd(join: Join, targetMs: number): PatchEnd {
+  return { ...join, targetMs, clearanceMs: JOIN_CLEARANCE_MS };
 }
 
 function createOpenEnd(activeMs: number): PatchEnd {
   return {
     activeMs,
     targetMs: activeMs,
+    clearanceMs: 0,
     latitudeOffset: 0,
     longitudeOffset: 0,
     elevationOffsetM: NaN,
@@ -101,47 +93,4 @@ async function doesLeaveStart(points: Track, task: TaskContext): Promise<boolean
   const isAway = (index: number): boolean =>
     computeStepDistanceM(points, 0, index) > STANDSTILL_RADIUS_M;
   return someIndex(getRecordCount(points), isAway, task);
-}
-
-async function blendPoints(
-  points: Track,
-  activeMs: Float64Array,
-  [start, end]: [PatchEnd, PatchEnd],
-  clock: ActiveClock,
-  task: TaskContext,
-): Promise<Track> {
-  const durationMs = end.activeMs - start.activeMs;
-  const blendFraction = Math.min(1, BLEND_DURATION_MS / durationMs);
-  const getFraction = (index: number): number => (activeMs[index] - start.activeMs) / durationMs;
-  const fadeOffsets = (index: number, startOffset: number, endOffset: number): number =>
-    startOffset * Math.max(0, 1 - getFraction(index) / blendFraction) +
-    endOffset * Math.max(0, 1 - (1 - getFraction(index)) / blendFraction);
-  const interpolateEnds = (index: number, startValue: number, endValue: number): number =>
-    startValue + getFraction(index) * (endValue - startValue);
-  // Two altimeters differ by a bias that lasts, so the elevation offset does not fade.
-  const offsetsM = [start.elevationOffsetM, end.elevationOffsetM].filter(Number.isFinite);
-  const startOffsetM = offsetsM[0] ?? 0;
-  const endOffsetM = offsetsM[1] ?? startOffsetM;
-
-  const count = activeMs.length;
-  const buildColumn = (getValue: (index: number) => number): Promise<Float64Array> =>
-    computeColumn(count, getValue, task);
-  return {
-    ...allocateTrack(count),
-    latitude: await buildColumn(
-      (index) =>
-        points.latitude[index] + fadeOffsets(index, start.latitudeOffset, end.latitudeOffset),
-    ),
-    longitude: await buildColumn((index) =>
-      wrapLongitude(
-        points.longitude[index] + fadeOffsets(index, start.longitudeOffset, end.longitudeOffset),
-      ),
-    ),
-    elevationM: await buildColumn(
-      (index) => points.elevationM[index] + interpolateEnds(index, startOffsetM, endOffsetM),
-    ),
-    timeMs: await buildColumn((index) =>
-      Math.round(clock.toTimeMs(interpolateEnds(index, start.targetMs, end.targetMs))),
-    ),
-  };
 }
