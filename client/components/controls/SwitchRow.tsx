@@ -1,42 +1,66 @@
 import type { ReactElement } from "react";
-import { Switch } from "react-native";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
-import { LIGHT_PALETTE } from "@/constants/palettes";
+import { RADIUS } from "@/constants/layout";
 import { usePalette } from "@/context/PaletteContext";
 
-import type { IconName } from "../Icon";
-import { ListRow } from "../surface/ListRow";
+import { playSelectionHaptic } from "../feedback/haptics";
+import { RowContent, type RowContentProps } from "../surface/RowContent";
+import { RowPressable } from "../surface/RowPressable";
 
-interface SwitchRowProps {
-  title: string;
-  description: string;
-  icon?: IconName;
+const THUMB_SIZE = 20;
+const THUMB_TRAVEL = 20;
+
+interface SwitchRowProps extends RowContentProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-export function SwitchRow({
-  title,
-  description,
-  icon,
-  isOn,
-  onChange,
-}: SwitchRowProps): ReactElement {
+/** The whole row is the switch. */
+export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): ReactElement {
   const palette = usePalette();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 140 }) }],
+  }));
   return (
-    <ListRow
-      icon={icon}
-      title={title}
-      description={description}
-      trailing={
-        <Switch
-          aria-label={title}
-          value={isOn}
-          onValueChange={onChange}
-          thumbColor={LIGHT_PALETTE.surfaceTop}
-          trackColor={{ false: palette.textTertiary, true: palette.success }}
+    <RowPressable
+      role="switch"
+      aria-label={content.title}
+      aria-checked={isOn}
+      accessibilityHint={content.description}
+      onPress={() => {
+        playSelectionHaptic();
+        onChange(!isOn);
+      }}
+    >
+      <RowContent {...content} />
+      <View
+        style={[
+          styles.track,
+          isOn
+            ? { backgroundColor: palette.textPrimary, borderColor: palette.textPrimary }
+            : { borderColor: palette.textTertiary },
+        ]}
+      >
+        <Animated.View
+          style={[
+            styles.thumb,
+            thumbStyle,
+            { backgroundColor: isOn ? palette.textInverse : palette.textTertiary },
+          ]}
         />
-      }
-    />
+      </View>
+    </RowPressable>
   );
 }
+
+const styles = StyleSheet.create({
+  track: {
+    padding: 3,
+    paddingRight: 3 + THUMB_TRAVEL,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.pill,
+  },
+  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: RADIUS.pill },
+});

@@ -37,13 +37,13 @@ export function ValueSlider({
     <Slider
       accessibilityLabel={label}
       accessibilityValue={{ text: valueText }}
-      value={value}
-      minimumValue={minimum}
-      maximumValue={maximum}
-      lowerLimit={lowerLimit}
-      upperLimit={upperLimit}
+      // The library treats a value of 0 as absent, so its scale starts at 0 whatever `minimum` is.
+      value={value - minimum}
+      maximumValue={maximum - minimum}
+      lowerLimit={lowerLimit && lowerLimit - minimum}
+      upperLimit={upperLimit && upperLimit - minimum}
       step={1}
-      onValueChange={onChange}
+      onValueChange={(position) => onChange(position + minimum)}
       minimumTrackTintColor={filledSide === "start" ? palette.textPrimary : trackColor}
       maximumTrackTintColor={filledSide === "end" ? palette.textPrimary : trackColor}
       thumbTintColor={palette.textPrimary}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACING } from "@/constants/layout";
 
+import { DEFAULT_ROUTE_HEIGHT } from "../route/RouteView";
 import { RowGroup } from "../surface/RowGroup";
 import { Surface } from "../surface/Surface";
 import { Skeleton } from "./Skeleton";
@@ -20,7 +21,7 @@ export function ScreenSkeleton({ hasRoute, rowCount }: ScreenSkeletonProps): Rea
     <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.container}>
       {hasRoute && (
         <Surface>
-          <Skeleton height={220} radius={0} />
+          <Skeleton height={DEFAULT_ROUTE_HEIGHT} radius={0} />
           <View style={styles.stats}>
             {[0, 1, 2, 3, 4, 5].map((index) => (
               <Skeleton key={index} height={40} width="30%" />

@@ -29,7 +29,7 @@ import { useMeasuredSize } from "./useMeasuredSize";
 
 export type { RouteScene };
 
-const DEFAULT_HEIGHT = 220;
+export const DEFAULT_ROUTE_HEIGHT = 236;
 /** Keeps the route clear of the expand button and the scale bar. */
 const ROUTE_PADDING: Size = { width: 52, height: 32 };
 
@@ -48,7 +48,7 @@ interface RouteViewProps {
 /** The previous drawing stays visible while a new scene is projected. */
 export function RouteView({
   scene,
-  height = DEFAULT_HEIGHT,
+  height = DEFAULT_ROUTE_HEIGHT,
   ...routeProps
 }: RouteViewProps): ReactElement {
   const palette = usePalette();
@@ -128,8 +128,8 @@ const styles = StyleSheet.create({
   scaleBar: { position: "absolute", left: SPACING.lg, bottom: SPACING.sm },
   expandButton: {
     position: "absolute",
-    top: SPACING.xs,
-    right: SPACING.xs,
+    top: SPACING.sm,
+    right: SPACING.sm,
     borderRadius: RADIUS.pill,
   },
 });

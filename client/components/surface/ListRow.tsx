@@ -2,18 +2,12 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/layout";
-import type { ColorName } from "@/constants/palettes";
 
-import { AppText } from "../AppText";
 import { Icon, type IconName } from "../Icon";
+import { RowContent, type RowContentProps } from "./RowContent";
 import { RowPressable } from "./RowPressable";
 
-export interface ListRowProps {
-  title: string;
-  description?: string;
-  icon?: IconName;
-  iconColor?: ColorName;
-  titleColor?: ColorName;
+interface ListRowProps extends RowContentProps {
   onPress?: () => void;
   isSelected?: boolean;
   /** Tells where a press leads. */
@@ -23,43 +17,26 @@ export interface ListRowProps {
 }
 
 export function ListRow({
-  title,
-  description,
-  icon,
-  iconColor = "textSecondary",
-  titleColor,
   onPress,
   isSelected,
   trailingIcon,
   trailing,
+  ...content
 }: ListRowProps): ReactElement {
+  const { title, description } = content;
   return (
-    <View style={styles.container}>
-      <RowPressable
-        aria-label={description ? `${title}. ${description}` : title}
-        isSelected={isSelected}
-        onPress={onPress && (() => onPress())}
-      >
-        {icon && <Icon name={icon} color={iconColor} />}
-        <View style={styles.text}>
-          <AppText variant="bodyStrong" color={titleColor}>
-            {title}
-          </AppText>
-          {description && (
-            <AppText variant="caption" color="textSecondary">
-              {description}
-            </AppText>
-          )}
-        </View>
-        {trailingIcon && <Icon name={trailingIcon} size={18} color="textTertiary" />}
-      </RowPressable>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
-    </View>
+    <RowPressable
+      aria-label={description ? `${title}. ${description}` : title}
+      isSelected={isSelected}
+      onPress={onPress && (() => onPress())}
+      sibling={trailing && <View style={styles.trailing}>{trailing}</View>}
+    >
+      <RowContent {...content} />
+      {trailingIcon && <Icon name={trailingIcon} size={18} color="textTertiary" />}
+    </RowPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: "row" },
-  text: { flex: 1, gap: 2 },
   trailing: { justifyContent: "center", paddingRight: SPACING.lg, maxWidth: "45%" },
 });

@@ -8,6 +8,8 @@ import type { Point, Size } from "./projection";
 
 /** The share of values at each extreme that may not stretch the scale. */
 const OUTLIER_FRACTION = 0.02;
+/** Nor may values this many interquartile ranges above the upper quartile, such as GPS spikes. */
+const OUTLIER_RANGE_FACTOR = 3;
 /** The share of the width that is left free on either side of the reference series. */
 const MARGIN_FRACTION = 0.06;
 /** The share of the height that is left free above and below, for the stroke. */
@@ -46,7 +48,10 @@ export function layoutOverlaySeries(
   const values = smoothValues(series.values, radius);
   const sortedValues = Float64Array.from(values.filter(Number.isFinite)).sort();
   const low = getQuantile(sortedValues, OUTLIER_FRACTION);
-  const high = getQuantile(sortedValues, 1 - OUTLIER_FRACTION);
+  const upperQuartile = getQuantile(sortedValues, 0.75);
+  const upperFence =
+    upperQuartile + OUTLIER_RANGE_FACTOR * (upperQuartile - getQuantile(sortedValues, 0.25));
+  const high = Math.min(upperFence, getQuantile(sortedValues, 1 - OUTLIER_FRACTION));
 
   const lines: Point[][] = [[]];
   values.forEach((value, index) => {

@@ -9,7 +9,7 @@ export const preview = {
   filledLegend: "● From the file",
   routeSummary: { before: "Original route of {{distance}}", after: "New route of {{distance}}" },
   totals: "What will be written",
-  samples: "Samples",
+  samples: "Number of samples",
   routePoints: "Route points",
   changes: "Changes",
   nothing: "none",

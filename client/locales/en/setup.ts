@@ -1,7 +1,7 @@
 export const modes = {
   merge: {
     title: "Merge GPX into workout",
-    description: "Route and power from the file, heart rate from your watch",
+    description: "The file’s route and power, your heart rate",
   },
   fillGaps: { title: "Fill gaps only", description: "Keep your route, add only what is missing" },
   removeSpikes: { title: "Remove spikes", description: "Clean up your route. No file needed" },

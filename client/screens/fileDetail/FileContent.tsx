@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppText } from "@/components/AppText";
 import { Button } from "@/components/controls/Button";
 import { Notice } from "@/components/feedback/Notice";
 import { RouteView } from "@/components/route/RouteView";
@@ -16,6 +17,7 @@ import { useEditFile } from "@/hooks/fileQueries";
 import { useFormatter } from "@/hooks/useFormatter";
 import type { TrackInspection } from "@/lib/inspection/inspectTrack";
 import type { Problem } from "@/lib/track/types";
+import { joinCaption } from "@/locales/formatter";
 import type { StoredFile } from "@/services/files/model";
 
 import { buildEditSections } from "./buildEditSections";
@@ -89,6 +91,13 @@ export function FileContent({
       ref={listRef}
       before={
         <>
+          <AppText variant="caption" color="textSecondary" isCentered>
+            {joinCaption(
+              t(`sports.${file.activityType}`),
+              statistics.timeRange && formatter.formatDateTime(statistics.timeRange.startMs),
+              t("track.pointCount", { count: statistics.pointCount }),
+            )}
+          </AppText>
           <Surface>
             <RouteView
               scene={inspection}

@@ -8,14 +8,9 @@ import type { StoredFile } from "@/services/files/model";
 
 export function FileFacts({ file }: { file: StoredFile }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatDateTime } = useFormatter();
-  const { timeRange, pointCount } = file.summary;
+  const { formatDate } = useFormatter();
+
   const lines = [
-    joinCaption(
-      t(`sports.${file.activityType}`),
-      timeRange && formatDateTime(timeRange.startMs),
-      t("track.pointCount", { count: pointCount }),
-    ),
     joinCaption(file.originalFilename, file.creator),
     t("fileDetail.importedOn", { date: formatDate(file.importedAtMs) }),
   ];

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import groupBy from "lodash/groupBy";
+import { useCalendars, Weekday } from "expo-localization";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,21 +8,23 @@ import { PillGroup } from "@/components/controls/PillGroup";
 import { WorkoutListEnd } from "@/components/health/WorkoutListEnd";
 import { WorkoutRow } from "@/components/rows/WorkoutRow";
 import { ListScreen } from "@/components/surface/ListScreen";
+import { useFormatter } from "@/hooks/useFormatter";
 import { useWorkoutPages } from "@/hooks/useWorkoutPages";
 import { ROUTE_FILTERS, type RouteFilter } from "@/services/workouts/listFilteredWorkouts";
 
-import { useGroupTitle } from "./useGroupTitle";
+import { groupWorkouts } from "./groupWorkouts";
 
 export function WorkoutList(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getGroupTitle = useGroupTitle();
+  const formatter = useFormatter();
+  const [{ firstWeekday }] = useCalendars();
   const [filter, setFilter] = useState<RouteFilter>("all");
   const pages = useWorkoutPages(filter);
   const refreshing = useMutation({ mutationFn: () => pages.refetch({ throwOnError: true }) });
 
-  const groups = groupBy(pages.data?.items, (item) => getGroupTitle(item.workout.startMs));
-  const sections = Object.entries(groups).map(([title, items]) => ({
+  const groups = groupWorkouts(pages.data?.items ?? [], firstWeekday ?? Weekday.MONDAY, formatter);
+  const sections = groups.map(({ title, items }) => ({
     key: title,
     title,
     data: items.map((item) => ({
