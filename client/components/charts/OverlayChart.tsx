@@ -10,7 +10,7 @@ import type { OverlaySeries } from "@/lib/repair/types";
 
 import { AppText } from "../AppText";
 import { RouteStroke } from "../route/shapes";
-import { useMeasuredSize } from "../route/useMeasuredSize";
+import { useMeasuredSize } from "@/hooks/useMeasuredSize";
 
 const HEIGHT = 104;
 /** The width tells the two lines apart where colour does not. */

@@ -13,7 +13,7 @@ import type { Measurement } from "@/locales/formatter";
 
 import { AppText } from "../AppText";
 import { PositionMarker } from "../route/PositionMarker";
-import { useMeasuredSize } from "../route/useMeasuredSize";
+import { useMeasuredSize } from "@/hooks/useMeasuredSize";
 import { Surface } from "../surface/Surface";
 import { AXIS_SIZE, ChartAxes, formatAxisPosition } from "./ChartAxes";
 import { ChartHeader } from "./ChartHeader";

@@ -16,7 +16,7 @@ import { DotGrid } from "./DotGrid";
 import { RouteLayers, type RouteLayersProps } from "./RouteLayers";
 import { RouteLegend } from "./RouteLegend";
 import { ScaleBar } from "./ScaleBar";
-import { useMeasuredSize } from "./useMeasuredSize";
+import { useMeasuredSize } from "@/hooks/useMeasuredSize";
 import { useZoom } from "./useZoom";
 
 const ROUTE_PADDING: Size = { width: 32, height: 130 };

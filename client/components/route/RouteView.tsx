@@ -25,7 +25,7 @@ import { NoRoute } from "./NoRoute";
 import { PositionMarker } from "./PositionMarker";
 import { RouteLayers } from "./RouteLayers";
 import { ScaleBar } from "./ScaleBar";
-import { useMeasuredSize } from "./useMeasuredSize";
+import { useMeasuredSize } from "@/hooks/useMeasuredSize";
 
 export type { RouteScene };
 

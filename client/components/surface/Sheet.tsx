@@ -52,6 +52,7 @@ function SheetContent({
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const bottomInset = Math.max(insets.bottom, SPACING.lg);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
@@ -88,7 +89,7 @@ function SheetContent({
             dragStyle,
             {
               backgroundColor: palette.backgroundTop,
-              paddingBottom: Math.max(insets.bottom, SPACING.lg),
+              paddingBottom: actions ? bottomInset : 0,
             },
           ]}
         >
@@ -108,7 +109,10 @@ function SheetContent({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+              styles.content,
+              !actions && { paddingBottom: bottomInset + SPACING.sm },
+            ]}
           >
             {message && <AppText color="textSecondary">{message}</AppText>}
             {children}
@@ -130,7 +134,7 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.xl,
+    paddingBottom: SPACING.lg,
   },
-  actions: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  actions: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

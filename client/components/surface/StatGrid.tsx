@@ -1,11 +1,15 @@
+import clamp from "lodash/clamp";
 import type { ReactElement } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/layout";
+import { useMeasuredSize } from "@/hooks/useMeasuredSize";
 
 import { AppText } from "../AppText";
 
 const MIN_CELL_WIDTH = 100;
+const MAX_COLUMN_COUNT = 3;
+const HORIZONTAL_PADDING = SPACING.lg + SPACING.sm;
 
 export interface Stat {
   label: string;
@@ -15,15 +19,21 @@ export interface Stat {
 
 /** Three columns, or fewer on a narrow screen or with large text. */
 export function StatGrid({ stats }: { stats: Stat[] }): ReactElement {
-  const minWidth = MIN_CELL_WIDTH * PixelRatio.getFontScale();
+  const [{ width }, handleLayout] = useMeasuredSize();
+  const minCellWidth = MIN_CELL_WIDTH * PixelRatio.getFontScale();
+  const columnCount = clamp(
+    Math.floor((width - HORIZONTAL_PADDING) / minCellWidth),
+    1,
+    MAX_COLUMN_COUNT,
+  );
   return (
-    <View style={styles.grid}>
+    <View onLayout={handleLayout} style={styles.grid}>
       {stats.map(({ label, value, unit = "" }) => (
         <View
           key={label}
           accessible
           aria-label={`${label}: ${value} ${unit}`.trim()}
-          style={[styles.cell, { minWidth }]}
+          style={{ width: `${Math.floor(100 / columnCount)}%` }}
         >
           <AppText variant="label" color="textSecondary">
             {label}
@@ -48,7 +58,7 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     paddingRight: SPACING.sm,
   },
-  cell: { width: "33.33%" },
+
   measurement: {
     flexDirection: "row",
     alignItems: "baseline",

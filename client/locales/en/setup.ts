@@ -1,7 +1,7 @@
 export const modes = {
   merge: {
     title: "Merge GPX into workout",
-    description: "The file’s route and power, your heart rate",
+    description: "Route and power from the file, heart rate and energy from your watch",
   },
   fillGaps: { title: "Fill gaps only", description: "Keep your route, add only what is missing" },
   removeSpikes: { title: "Remove spikes", description: "Clean up your route. No file needed" },

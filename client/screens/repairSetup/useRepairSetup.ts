@@ -4,6 +4,7 @@ import pick from "lodash/pick";
 import { useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
+import { useHealthAccess } from "@/hooks/healthQueries";
 import { TRACK_CACHE_TIME_MS } from "@/hooks/queryClient";
 import { assessSources } from "@/lib/repair/assessSources";
 import { createDefaultOptions } from "@/lib/repair/options";
@@ -16,6 +17,7 @@ import type {
 import { addCounterpart, type SourceIds } from "@/services/repair/findCounterpart";
 import type { RepairJobSetup } from "@/services/repair/model";
 import { loadRepairSources } from "@/services/repair/planRepair";
+import { canReadWorkouts } from "@/services/workouts/canReadWorkouts";
 
 /** What the user has chosen. Everything else follows from the sources. */
 export interface SetupChoices extends SourceIds {
@@ -41,6 +43,7 @@ export interface RepairSetup {
 
 export function useRepairSetup(initialChoices: SetupChoices): RepairSetup {
   const services = useServices();
+  const access = useHealthAccess().data;
   const [changedChoices, setChoices] = useState<SetupChoices>();
   const choices = changedChoices ?? initialChoices;
   const chosenIds = pick(choices, ["fileId", "targetWorkoutUuid"]);
@@ -62,7 +65,10 @@ export function useRepairSetup(initialChoices: SetupChoices): RepairSetup {
   });
   const loaded = sourcesQuery.isError ? undefined : sourcesQuery.data;
 
-  const mode = choices.options.mode ?? loaded?.assessment.recommendedMode ?? "merge";
+  const recommendedMode = loaded?.assessment.recommendedMode ?? "merge";
+  // Without read access, a new workout could duplicate one that the watch recorded.
+  const mayDuplicate = recommendedMode === "newFromGpx" && !canReadWorkouts(access);
+  const mode = choices.options.mode ?? (mayDuplicate ? "merge" : recommendedMode);
   const defaults = createDefaultOptions(mode);
   const metricSources =
     loaded?.assessment.modes[mode].defaultMetricSources ?? defaults.metricSources;
