@@ -1,3 +1,4 @@
+import { getLocales } from "expo-localization";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 
@@ -13,7 +14,9 @@ declare module "i18next" {
 
 export function initializeI18n(): void {
   void i18next.use(initReactI18next).init({
-    lng: "en",
+    // The device's locale formats the numbers inside strings, also while their text is English.
+    lng: getLocales()[0].languageTag,
+    fallbackLng: "en",
     resources: { en: { translation: en } },
     initAsync: false,
     // React Native renders text as text, so HTML escaping would only corrupt names.

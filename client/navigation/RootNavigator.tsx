@@ -52,6 +52,8 @@ export function RootNavigator(): ReactElement {
           screenOptions={({ navigation }) => ({
             ...HEADER_OPTIONS,
             headerBackVisible: false,
+            // A swipe from anywhere would compete with sliders and chart scrubbing.
+            fullScreenGestureEnabled: false,
             headerLeft: () => (
               <IconButton
                 icon="chevron-left"
@@ -91,7 +93,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen
             name="RepairSetup"
             component={RepairSetupScreen}
-            options={{ title: t("setup.title"), fullScreenGestureEnabled: false }}
+            options={{ title: t("setup.title") }}
           />
           <Stack.Screen
             name="Preview"

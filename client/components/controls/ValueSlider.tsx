@@ -6,6 +6,9 @@ import { MIN_TOUCH_SIZE } from "@/constants/layout";
 import { applyOpacity } from "@/constants/palettes";
 import { usePalette } from "@/context/PaletteContext";
 
+/** The library allocates an entry per step on every render, and a finger resolves no more. */
+const MAX_STEP_COUNT = 720;
+
 interface ValueSliderProps {
   label: string;
   value: number;
@@ -32,6 +35,7 @@ export function ValueSlider({
   onChange,
 }: ValueSliderProps): ReactElement {
   const palette = usePalette();
+  const step = Math.max(1, Math.ceil((maximum - minimum) / MAX_STEP_COUNT));
   const trackColor = applyOpacity(palette.textTertiary, 0.4);
   return (
     <Slider
@@ -42,8 +46,10 @@ export function ValueSlider({
       maximumValue={maximum - minimum}
       lowerLimit={lowerLimit && lowerLimit - minimum}
       upperLimit={upperLimit && upperLimit - minimum}
-      step={1}
-      onValueChange={(position) => onChange(position + minimum)}
+      step={step}
+      onValueChange={(position) =>
+        onChange(position + minimum + step > maximum ? maximum : position + minimum)
+      }
       minimumTrackTintColor={filledSide === "start" ? palette.textPrimary : trackColor}
       maximumTrackTintColor={filledSide === "end" ? palette.textPrimary : trackColor}
       thumbTintColor={palette.textPrimary}

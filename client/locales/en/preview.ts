@@ -39,12 +39,27 @@ export const warnings = {
   },
   routeLengthMismatch: {
     title: "Is this the right route?",
-    message: "The planned route is {{routeDistance}} long, and you covered {{workoutDistance}}.",
+    message: "The route is {{routeDistance}} long, and you covered {{workoutDistance}}.",
   },
   unfilledGaps: {
     title: "Some gaps remain",
     message_one: "The file doesn’t cover {{count, number}} gap.",
     message_other: "The file doesn’t cover {{count, number}} gaps.",
+  },
+  untimedRoute: {
+    title: "Part of the route is left out",
+    message: "{{distance}} of it has missing or repeated times and can’t be written.",
+  },
+  uncoveredDistance: {
+    title: "The file misses part of the workout",
+    message:
+      "Your watch measured {{distance}} that isn’t in the file. The new workout won’t have it.",
+    action: "Keep the watch’s distance",
+  },
+  possiblyHiddenData: {
+    title: "Nothing found for: {{types}}",
+    message:
+      "If the original shows this in $t(health.shortName), let Routemend read it and preview again. Otherwise the new workout won’t have it.",
   },
   unsupportedData: {
     title: "Not everything can be copied",

@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Notice, type NoticeProps } from "@/components/feedback/Notice";
+import { useOpenHealthScreen } from "@/hooks/healthQueries";
 import { useFormatter } from "@/hooks/useFormatter";
 import { findTimeZoneShift } from "@/lib/repair/timeZoneShift";
-import type { RepairOptions, RepairWarning } from "@/lib/repair/types";
+import type { MetricSource, RepairOptions, RepairWarning } from "@/lib/repair/types";
 import { listDataTypes } from "@/locales/labels";
 import type { RepairPreview } from "@/services/repair/previewRepairJob";
 
@@ -15,17 +16,22 @@ interface PreviewNoticesProps {
 
 /** Why the repair is blocked, its warnings, and the corrections that take one tap. */
 export function PreviewNotices({
-  preview: { plan, job, hasReplacement },
+  preview: { plan, job, hasReplacement, possiblyHiddenData },
   onChangeOptions,
 }: PreviewNoticesProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatPercent, formatShift } = useFormatter();
+  const openSettings = useOpenHealthScreen("openAccessSettings");
   const { file, workout } = plan.timelines;
   const { offsetSec, timeZoneShiftSec, metricSources } = job.options;
   const offeredShiftSec =
     file && workout && offsetSec === 0 && timeZoneShiftSec === 0
       ? findTimeZoneShift(file, workout)
       : null;
+
+  function selectDistanceSource(distance: MetricSource): void {
+    onChangeOptions({ metricSources: { ...metricSources, distance } });
+  }
 
   function describeWarning(warning: RepairWarning): Omit<NoticeProps, "tone"> {
     const title = t(`warnings.${warning.code}.title`);
@@ -51,6 +57,24 @@ export function PreviewNotices({
           title,
           message: t("warnings.unsupportedData.message", { types: listDataTypes(warning.items) }),
         };
+      case "untimedRoute":
+        return {
+          title,
+          message: t("warnings.untimedRoute.message", {
+            distance: formatDistance(warning.distanceM).text,
+          }),
+        };
+      case "uncoveredDistance":
+        return {
+          title,
+          message: t("warnings.uncoveredDistance.message", {
+            distance: formatDistance(warning.distanceM).text,
+          }),
+          action: {
+            label: t("warnings.uncoveredDistance.action"),
+            onPress: () => selectDistanceSource("workout"),
+          },
+        };
       case "distanceMismatch":
       case "routeLengthMismatch": {
         const distances = {
@@ -59,7 +83,7 @@ export function PreviewNotices({
         };
         const action = {
           label: t("warnings.distanceMismatch.action", distances),
-          onPress: () => onChangeOptions({ metricSources: { ...metricSources, distance: "gpx" } }),
+          onPress: () => selectDistanceSource("gpx"),
         };
         return {
           title,
@@ -95,6 +119,16 @@ export function PreviewNotices({
             label: t("setup.timeZone.title"),
             onPress: () => onChangeOptions({ timeZoneShiftSec: offeredShiftSec }),
           }}
+        />
+      )}
+      {possiblyHiddenData.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t("warnings.possiblyHiddenData.title", {
+            types: listDataTypes(possiblyHiddenData),
+          })}
+          message={t("warnings.possiblyHiddenData.message")}
+          action={{ label: t("workouts.checkPermissions"), onPress: openSettings }}
         />
       )}
       {plan.status === "ready" &&
