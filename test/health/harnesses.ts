@@ -37,7 +37,13 @@ function createFakeHarness(): StoreHarness {
   };
 }
 
-export const ADAPTER_HARNESSES: [string, () => StoreHarness & { calls: NativeCalls }][] = [
+interface AdapterHarness extends StoreHarness {
+  calls: NativeCalls;
+  /** Deletes a workout and its route but not its samples, as the user can in the system's app. */
+  removeWorkout(uuid: string): void;
+}
+
+export const ADAPTER_HARNESSES: [string, () => AdapterHarness][] = [
   ["HealthKit", createHealthKitHarness],
   ["Health Connect", createHealthConnectHarness],
 ];

@@ -1,6 +1,7 @@
 import type { TimeRange } from "@/lib/ranges";
 import type { WorkoutRecording } from "@/lib/workout/model";
 import { createHealthConnectStore } from "@/services/health/healthConnect/createHealthConnectStore";
+import { deferReads } from "@/services/health/healthConnect/deferReads";
 import { createMemoryKeyValueStore } from "@dev/memoryKeyValueStore";
 
 import { createValueFields, isSeriesType, type Fields } from "./healthConnectRecords";
@@ -30,7 +31,7 @@ export function createInterval({ startMs, endMs }: TimeRange) {
 
 export function createHealthConnectHarness() {
   const calls = createNativeCalls();
-  const { healthConnect, state, insert } = simulateHealthConnect(calls);
+  const { healthConnect, state, appState, insert } = simulateHealthConnect(calls);
 
   /** `samples` are (startMs, endMs, value). Readings go into one series record. */
   function addSamples(
@@ -84,16 +85,20 @@ export function createHealthConnectHarness() {
 
   return {
     store: createHealthConnectStore({
-      healthConnect,
+      healthConnect: deferReads(healthConnect, appState),
       packageName: OWN_PACKAGE,
       keyValueStore: createMemoryKeyValueStore(),
       openUrl: async (url) => void state.openedScreens.push(url),
     }),
     state,
+    appState,
     calls,
     addRecording,
     addSamples,
     getRecord: (uuid: string) => state.records.find(({ metadata }) => metadata.id === uuid)!,
+    removeWorkout(uuid: string) {
+      state.records = state.records.filter(({ metadata }) => metadata.id !== uuid);
+    },
     countOwnObjects: () =>
       state.records.filter(({ metadata }) => metadata.dataOrigin === OWN_PACKAGE).length,
     refuseRouteAndHeartRate() {

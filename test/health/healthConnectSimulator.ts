@@ -35,6 +35,19 @@ export function simulateHealthConnect(calls: NativeCalls) {
     answerPrompt: (_permission: string) => true,
   };
 
+  const appStateListeners = new Set<(nextState: string) => void>();
+  const appState = {
+    currentState: "active",
+    addEventListener(_type: "change", listener: (nextState: string) => void) {
+      appStateListeners.add(listener);
+      return { remove: () => void appStateListeners.delete(listener) };
+    },
+    setState(nextState: string) {
+      appState.currentState = nextState;
+      appStateListeners.forEach((listener) => listener(nextState));
+    },
+  };
+
   function isGranted(accessType: string, recordType: string) {
     requireThat(state.isInitialized, () =>
       createNativeError("CLIENT_NOT_INITIALIZED", "Not initialized"),
@@ -56,9 +69,9 @@ export function simulateHealthConnect(calls: NativeCalls) {
     return metadata.dataOrigin === OWN_PACKAGE;
   }
 
-  /** The write permission alone reveals this app's records. */
+  /** In the background, or with the write permission alone, only this app's records are read. */
   function query(recordType: string) {
-    const canReadOthers = isGranted("read", recordType);
+    const canReadOthers = isGranted("read", recordType) && appState.currentState === "active";
     requirePermission(canReadOthers || isGranted("write", recordType));
     const earliestMs = isGranted("read", "ReadHealthDataHistory") ? 0 : state.historyStartMs;
     return state.records
@@ -183,5 +196,5 @@ export function simulateHealthConnect(calls: NativeCalls) {
       },
     }),
   };
-  return { healthConnect: library as unknown as HealthConnectLibrary, state, insert };
+  return { healthConnect: library as unknown as HealthConnectLibrary, state, appState, insert };
 }

@@ -86,6 +86,11 @@ export function createHealthKitHarness() {
     openProxies,
     addRecording,
     getObject: (uuid: string) => database.objects.find((object) => object.uuid === uuid)!,
+    removeWorkout(uuid: string) {
+      database.objects = database.objects.filter(
+        (object) => (object.type === ROUTE ? object.workoutUuid : object.uuid) !== uuid,
+      );
+    },
     countOwnObjects: () => database.objects.filter(({ source }) => source === OWN_SOURCE).length,
     refuseRouteAndHeartRate() {
       database.shareAnswers.set(ROUTE, false).set(toQuantityType("HeartRate"), false);

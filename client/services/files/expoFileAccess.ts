@@ -101,7 +101,8 @@ function openExportFile(
   // A receiving app can still be reading when shareAsync resolves, so the next export deletes it.
   const directory = getExportDirectory(fileSystem);
   deleteDirectoryContents(directory);
-  const file = new fileSystem.File(directory, fileName);
+  // The library's own join leaves "[", "]" and "^" unescaped, which java.net.URI rejects.
+  const file = new fileSystem.File(`${directory.uri}/${encodeURIComponent(fileName)}`);
   file.create({ intermediates: true });
 
   // Unlike File.write with `append`, a handle reports a full disk on iOS as a catchable error.

@@ -1,9 +1,10 @@
 import Constants from "expo-constants";
-import { Linking } from "react-native";
+import { AppState, Linking } from "react-native";
 import * as healthConnect from "react-native-health-connect";
 
 import type { KeyValueStore } from "../platform";
 import { createHealthConnectStore } from "./healthConnect/createHealthConnectStore";
+import { deferReads } from "./healthConnect/deferReads";
 import type { HealthConnectLibrary } from "./healthConnect/nativeTypes";
 import type { HealthStore } from "./healthStore";
 
@@ -12,7 +13,7 @@ export async function createDeviceHealthStore(keyValueStore: KeyValueStore): Pro
   if (!packageName) throw new Error("expo.android.package is missing from the app config.");
   return createHealthConnectStore({
     // The package's declarations differ from what its Kotlin takes and returns.
-    healthConnect: healthConnect as unknown as HealthConnectLibrary,
+    healthConnect: deferReads(healthConnect as unknown as HealthConnectLibrary, AppState),
     packageName,
     keyValueStore,
     openUrl: (url) => Linking.openURL(url),

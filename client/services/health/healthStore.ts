@@ -1,4 +1,5 @@
 import { CodedError } from "@/lib/errors";
+import type { TimeRange } from "@/lib/ranges";
 import type { TaskContext } from "@/lib/task";
 import type { Track } from "@/lib/track/model";
 import type {
@@ -80,11 +81,14 @@ export interface HealthStore {
 
   /**
    * Replaces whatever is tagged with `draft.repairJobId` by the draft and returns the workout's
-   * uuid. Rolls back on failure or cancellation.
+   * uuid. Rolls back on failure or cancellation, unless the original was deleted during the write.
    */
   saveWorkout(draft: WorkoutDraft, task: TaskContext): Promise<string>;
-  /** Deletes the workout, route and samples tagged with `repairJobId`. Idempotent. */
-  deleteRepair(repairJobId: string): Promise<void>;
+  /**
+   * Deletes the workout, route and samples tagged with `repairJobId`. Idempotent. Health Connect
+   * needs `writtenRange` to find the samples of a workout that the user has deleted.
+   */
+  deleteRepair(repairJobId: string, writtenRange?: TimeRange): Promise<void>;
 
   openHealthApp(): Promise<void>;
   /** Opens the screen that changes this app's access, or the store's install page. */

@@ -48,6 +48,12 @@ export function createHealthStore(adapter: StoreAdapter): HealthStore {
       });
   }
 
+  /** A write is suspended in the background, where the user can see it and delete the original. */
+  async function rollBackDraft({ repairJobId, originalUuid }: WorkoutDraft): Promise<void> {
+    const isOnlyCopy = originalUuid !== null && !(await adapter.getWorkout(originalUuid));
+    if (!isOnlyCopy) await adapter.deleteRepair(repairJobId);
+  }
+
   async function saveWorkout(draft: WorkoutDraft, task: TaskContext): Promise<string> {
     await validateDraft(draft, adapter.getCapabilities(draft), adapter.isSampleValid, task);
     assertWriteGranted(await adapter.findMissingPermissions(draft));
@@ -60,7 +66,7 @@ export function createHealthStore(adapter: StoreAdapter): HealthStore {
       return uuid;
     } catch (error) {
       // A failed rollback replaces the error: a cancellation must not hide leftover objects.
-      await adapter.deleteRepair(draft.repairJobId);
+      await rollBackDraft(draft);
       throw error;
     }
   }
@@ -77,7 +83,9 @@ export function createHealthStore(adapter: StoreAdapter): HealthStore {
     requestRouteConsent: mapErrors("read", adapter.requestRouteConsent),
     getSamples: mapErrors("read", adapter.getSamples),
     saveWorkout: mapErrors("write", (draft, task) => enqueueWrite(saveWorkout, draft, task)),
-    deleteRepair: mapErrors("write", (jobId) => enqueueWrite(adapter.deleteRepair, jobId)),
+    deleteRepair: mapErrors("write", (repairJobId, writtenRange?) =>
+      enqueueWrite(adapter.deleteRepair, repairJobId, writtenRange),
+    ),
     openHealthApp: mapErrors("read", adapter.openHealthApp),
     openAccessSettings: mapErrors("read", adapter.openAccessSettings),
   };

@@ -4,6 +4,7 @@ import type { TaskOptions } from "@/lib/task";
 import { trackEvent } from "../analytics/trackEvent";
 import { selectJob, updateJobRow } from "../database/jobTable";
 import type { Services } from "../services";
+import { findPossiblyHiddenData, type HiddenDataKind } from "./hiddenData";
 import { isJobEditable, type RepairJob } from "./model";
 import { computeFingerprint, planRepair, type PlannedRepair } from "./planRepair";
 import { doesReplacementExist } from "./writeConflict";
@@ -12,6 +13,8 @@ export interface RepairPreview extends PlannedRepair {
   job: RepairJob;
   /** Another job has written this activity, so the write would be refused. */
   hasReplacement: boolean;
+  /** What the draft lacks and the original may have, if the store hides a refused read. */
+  possiblyHiddenData: HiddenDataKind[];
 }
 
 /**
@@ -29,6 +32,7 @@ export async function previewRepairJob(
   const thumbnail = route ? await buildThumbnail(route, [], services.createTask(options)) : null;
   const hasReplacement =
     readyPlan !== null && (await doesReplacementExist(services, readyPlan.draft));
+  const possiblyHiddenData = await findPossiblyHiddenData(services, planned);
 
   const job = await services.database.runTransaction(async (connection) => {
     const currentJob = await selectJob(connection, jobId);
@@ -43,5 +47,5 @@ export async function previewRepairJob(
     if (isDraft) trackEvent(services, "repairPreviewed");
     return selectJob(connection, jobId);
   });
-  return { ...planned, job, hasReplacement };
+  return { ...planned, job, hasReplacement, possiblyHiddenData };
 }

@@ -36,7 +36,7 @@ export function undoRepairJob(
 
     // Stays on the job if the deletion fails or the app stops during it.
     await updateJobRow(database, jobId, { error: { code: "undoIncomplete", details: {} } });
-    await healthStore.deleteRepair(jobId);
+    await healthStore.deleteRepair(jobId, job.resultSummary ?? undefined);
     await database.runTransaction(async (connection) => {
       const state = getNextJobState(job.state, job.state === "written" ? "undo" : "edit");
       await updateJobRow(connection, jobId, { ...getDraftFields(), state });

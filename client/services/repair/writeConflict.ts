@@ -3,7 +3,7 @@ import type { ReadyRepair } from "@/lib/repair/types";
 import type { TaskOptions } from "@/lib/task";
 import type { Workout, WorkoutDraft } from "@/lib/workout/model";
 import { selectJobsByState } from "../database/jobTable";
-import { HealthError } from "../health/healthStore";
+import { replaceDeniedRead } from "../health/replaceDeniedRead";
 import type { Services } from "../services";
 import { getNearbyPeriod, readAllWorkouts } from "../workouts/listWorkouts";
 import { RepairError, type RepairJob, type WriteConflict } from "./model";
@@ -43,9 +43,11 @@ export async function doesReplacementExist(
   return candidates.some((workout) => isDuplicate(workout, draft));
 }
 
+/** Times count as well as `originalUuid`, which links neither a chain of repairs nor a file. */
 function isDuplicate(workout: Workout, draft: WorkoutDraft): boolean {
   if (workout.repairJobId === null || workout.repairJobId === draft.repairJobId) return false;
-  if (draft.originalUuid !== null) return workout.originalUuid === draft.originalUuid;
+  if (workout.uuid === draft.originalUuid) return false;
+  if (draft.originalUuid !== null && workout.originalUuid === draft.originalUuid) return true;
   const shorterDurationSec = Math.min(getDurationSec(workout), getDurationSec(draft));
   return getOverlapSec(workout, draft) > shorterDurationSec * DUPLICATE_OVERLAP_FRACTION;
 }
@@ -55,10 +57,7 @@ async function readNearbyWorkouts(services: Services, draft: WorkoutDraft): Prom
   const { healthStore, database } = services;
   const period = getNearbyPeriod(draft);
   const workouts = await readAllWorkouts(healthStore, period, services.createTask()).catch(
-    (error: unknown): Workout[] => {
-      if (error instanceof HealthError && error.code === "readDenied") return [];
-      throw error;
-    },
+    replaceDeniedRead<Workout[]>([]),
   );
   for (const { resultSummary, resultWorkoutUuid } of await selectJobsByState(database, "written")) {
     if (resultSummary && resultWorkoutUuid && getOverlapSec(resultSummary, draft) > 0) {

@@ -8,7 +8,7 @@ import { trackEvent } from "../analytics/trackEvent";
 import { selectJob, updateJobRow } from "../database/jobTable";
 import { deletePendingRollback, insertPendingRollback } from "../database/pendingRollbackTable";
 import { upsertWorkoutRefs } from "../database/workoutRefTable";
-import { HealthError } from "../health/healthStore";
+import { assertWriteGranted } from "../health/repairTag";
 import type { Services } from "../services";
 import { loadRecording } from "../workouts/readWorkout";
 import { RepairError, type JobError, type RepairJob } from "./model";
@@ -75,12 +75,7 @@ async function prepareWrite(
   if (typeof outcome === "string") {
     throw new RepairError(outcome, `Job ${job.id} has the write conflict ${outcome}.`);
   }
-  const missingPermissions = await services.healthStore.requestWrite(outcome.draft);
-  if (missingPermissions.length > 0) {
-    throw new HealthError("writeDenied", `Missing write permissions: ${missingPermissions}.`, {
-      details: { missingPermissions },
-    });
-  }
+  assertWriteGranted(await services.healthStore.requestWrite(outcome.draft));
   return outcome;
 }
 

@@ -7,7 +7,9 @@ import {
   type WorkoutRecording,
   type WorkoutSamples,
 } from "@/lib/workout/model";
-import { HealthError, type HealthStore } from "../health/healthStore";
+import type { HealthStore } from "../health/healthStore";
+import { replaceDeniedRead } from "../health/replaceDeniedRead";
+import { createNotFoundError } from "../health/storeAdapter";
 import { RepairError } from "../repair/model";
 import type { Services } from "../services";
 import { cacheWorkouts } from "./listWorkouts";
@@ -21,11 +23,11 @@ export interface WorkoutDetails extends Omit<WorkoutListItem, "routeSummary">, A
 /** Rejects with `workoutNotFound` for an unknown `uuid`. */
 export async function getWorkout(services: Services, uuid: string): Promise<Workout> {
   const workout = await services.healthStore.getWorkout(uuid);
-  if (!workout) throw new HealthError("workoutNotFound", `No workout has uuid ${uuid}.`);
+  if (!workout) throw createNotFoundError(uuid);
   return workout;
 }
 
-/** Loads what Workout Detail shows. A route that needs consent is a status, not an error. */
+/** Loads what Workout Detail shows. A withheld route or a refused heart rate is not an error. */
 export async function loadWorkoutDetails(
   services: Services,
   uuid: string,
@@ -36,7 +38,9 @@ export async function loadWorkoutDetails(
   return {
     ...item,
     ...(await analyzeRoute(services, item.workout, task)),
-    heartRate: await services.healthStore.getSamples(uuid, "heartRate", task),
+    heartRate: await services.healthStore
+      .getSamples(uuid, "heartRate", task)
+      .catch(replaceDeniedRead(null)),
   };
 }
 

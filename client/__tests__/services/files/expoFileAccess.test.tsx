@@ -114,6 +114,11 @@ describe("exporting", () => {
     expect([file.name, [...(await file.bytes())]]).toEqual(["Läufe 1.gpx", [1, 2, 3, 1, 2, 3]]);
   });
 
+  test("shares a URI that java.net.URI accepts", async () => {
+    const { file } = await shareBytes("[Race] 5^k {1}.gpx");
+    expect(file.uri).toMatch(/\/Exports\/%5BRace%5D%205%5Ek%20%7B1%7D\.gpx$/);
+  });
+
   test("deletes the previous export", async () => {
     const { file } = await shareBytes("first.gpx");
     await shareBytes("second.gpx");

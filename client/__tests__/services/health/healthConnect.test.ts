@@ -128,6 +128,25 @@ describe("route consent", () => {
 describe("reading", () => {
   beforeEach(() => harness.store.requestRead());
 
+  it("waits for the foreground, where another app's workout is visible", async () => {
+    const uuid = harness.addRecording(createRun());
+    harness.appState.setState("background");
+    setImmediate(() => harness.appState.setState("active"));
+    const reads = [
+      harness.store.getWorkout(uuid),
+      harness.store.listWorkouts(0, getTimeMs(1), null),
+    ];
+    expect(await Promise.all(reads)).toMatchObject([{ uuid }, { workouts: [{ uuid }] }]);
+  });
+
+  it("keeps one reading for a time that overlapping records repeat", async () => {
+    const samples = [1, 2, 3].map((second) => createSample(second, second, 99));
+    harness.addSamples("HeartRate", samples.slice(0, 2));
+    harness.addSamples("HeartRate", samples.slice(1));
+    const uuid = harness.addRecording(createBareRun());
+    expect(listSamples(await harness.store.getSamples(uuid, "heartRate", task))).toEqual(samples);
+  });
+
   it("ignores another app's samples", async () => {
     harness.addSamples("HeartRate", [createSample(5, 5, 99)], { dataOrigin: "com.example.other" });
     expect(

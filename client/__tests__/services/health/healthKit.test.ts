@@ -192,6 +192,11 @@ describe("events", () => {
     expect((await copyObject(addWorkout({ events }))).workoutFields?.events).toEqual(events);
   });
 
+  it("drops a segment that starts at the workout's end", async () => {
+    const events = [createEvent(7, getTimeMs(600), getTimeMs(601))];
+    expect((await copyObject(addWorkout({ events }))).workoutFields?.events).toEqual([]);
+  });
+
   it("lists pauses as unsupported when only the duration shows them", async () => {
     const uuid = addWorkout({ duration: { quantity: 500 } });
     expect((await getCapabilities(uuid)).unsupportedDetails).toEqual(["pauses"]);

@@ -20,6 +20,8 @@ const FILE_TRACK = buildTrack({
   cadence: 85,
   power: 240,
 });
+/** A write reports at least this much on both stores once its last samples are sent. */
+const LAST_BATCH_PROGRESS = 0.71;
 const PAUSE = createRange(500, 530);
 
 /** Has a dropout and a spike, and no position at the workout's end, as Health Connect requires. */
@@ -49,7 +51,7 @@ describe.each(ADAPTER_HARNESSES)("%s", (_name, createHarness) => {
     });
     await previewRepairJob(services, job.id);
     harness.calls.setFault(null);
-    return { ...harness, services, write: () => writeRepairJob(services, job.id) };
+    return { ...harness, services, job, write: () => writeRepairJob(services, job.id) };
   }
 
   it.each(REPAIR_MODES)("writes and verifies a %s repair", async (mode) => {
@@ -72,6 +74,39 @@ describe.each(ADAPTER_HARNESSES)("%s", (_name, createHarness) => {
     const { write, services, countOwnObjects } = await previewRepair("merge");
     await undoRepairJob(services, (await write()).id);
     expect(countOwnObjects()).toBe(0);
+  });
+
+  it("leaves no object after an undo of a workout that the user has deleted", async () => {
+    const { write, services, removeWorkout, countOwnObjects } = await previewRepair("merge");
+    const { id, resultWorkoutUuid } = await write();
+    removeWorkout(resultWorkoutUuid!);
+    await undoRepairJob(services, id);
+    expect(countOwnObjects()).toBe(0);
+  });
+
+  it("writes one copy again after an undo", async () => {
+    const { write, services, countOwnObjects } = await previewRepair("merge");
+    const { id } = await write();
+    const objectCount = countOwnObjects();
+    await undoRepairJob(services, id);
+    await previewRepairJob(services, id);
+    expect(await write()).toMatchObject({ state: "written", error: null });
+    expect(countOwnObjects()).toBe(objectCount);
+  });
+
+  it("keeps a cancelled write if the original was deleted during it", async () => {
+    const { job, services, store, removeWorkout } = await previewRepair("merge");
+    const controller = new AbortController();
+    const { error, resultWorkoutUuid } = await writeRepairJob(services, job.id, {
+      signal: controller.signal,
+      onProgress(fraction) {
+        if (fraction < LAST_BATCH_PROGRESS || controller.signal.aborted) return;
+        removeWorkout(job.targetWorkoutUuid!);
+        controller.abort();
+      },
+    });
+    expect(error?.code).toBe("replacementIsOnlyCopy");
+    expect(await store.getWorkout(resultWorkoutUuid!)).toMatchObject({ repairJobId: job.id });
   });
 
   it("rolls back a job whose read-back fails, and writes it once on Retry", async () => {

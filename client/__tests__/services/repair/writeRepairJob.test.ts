@@ -1,6 +1,8 @@
 import { HealthError } from "@/services/health/healthStore";
-import { getRepairJob, updateRepairJob } from "@/services/repair/jobs";
+import { createRepairJob, getRepairJob, updateRepairJob } from "@/services/repair/jobs";
+import type { RepairJob } from "@/services/repair/model";
 import { previewRepairJob } from "@/services/repair/previewRepairJob";
+import { undoRepairJob } from "@/services/repair/undoRepairJob";
 import { writeRepairJob } from "@/services/repair/writeRepairJob";
 import { createTestServices, type TestServices } from "@test/createTestServices";
 import {
@@ -151,6 +153,34 @@ describe("conflicts", () => {
     await Promise.all(jobs.map(({ id }) => writeRepairJob(services, id)));
     expect((await getRepairJob(services, jobs[1].id)).error?.code).toBe("replacementExists");
     expect(listWrittenWorkouts(services)).toHaveLength(1);
+  });
+
+  test("finds a workout from a file that records the same activity as the target", async () => {
+    await writeRepairJob(services, (await createPreviewedJob(services, "newFromGpx")).id);
+    const { id } = await createPreviewedJob(services);
+    expect((await writeRepairJob(services, id)).error?.code).toBe("replacementExists");
+  });
+
+  describe("with a repair of a repair", () => {
+    let firstJob: RepairJob;
+    let secondJob: RepairJob;
+    beforeEach(async () => {
+      firstJob = await writeRepairJob(services, (await createPreviewedJob(services)).id);
+      const targetWorkoutUuid = firstJob.resultWorkoutUuid;
+      const { id } = await createRepairJob(services, { ...firstJob, targetWorkoutUuid });
+      await previewRepairJob(services, id);
+      secondJob = await writeRepairJob(services, id);
+    });
+
+    test("does not take the target for a duplicate", () => {
+      expect(secondJob).toMatchObject({ state: "written", error: null });
+    });
+
+    test("finds the second replacement after the first is undone", async () => {
+      await undoRepairJob(services, firstJob.id);
+      await previewRepairJob(services, firstJob.id);
+      expect((await writeRepairJob(services, firstJob.id)).error?.code).toBe("replacementExists");
+    });
   });
 
   test("finds an earlier workout from a file without read access", async () => {

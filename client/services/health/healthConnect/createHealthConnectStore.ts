@@ -58,7 +58,8 @@ export function createHealthConnectStore(dependencies: HealthConnectDependencies
     ...readMethods,
 
     writeDraft: (draft, task) => writeDraft(dependencies, draft, task),
-    deleteRepair: (repairJobId) => deleteRepair(dependencies, repairJobId).finally(clearCache),
+    deleteRepair: (repairJobId, writtenRange) =>
+      deleteRepair(dependencies, repairJobId, writtenRange).finally(clearCache),
 
     openHealthApp: () => openScreen(() => healthConnect.openHealthConnectDataManagement()),
     openAccessSettings: () => openScreen(() => healthConnect.openHealthConnectSettings()),

@@ -97,6 +97,12 @@ export interface HealthConnectLibrary {
   openHealthConnectDataManagement(): void;
 }
 
+/** The subset of React Native's AppState that the adapter uses. */
+export interface AppStateSource {
+  readonly currentState: string;
+  addEventListener(type: "change", listener: (state: string) => void): { remove(): void };
+}
+
 export interface HealthConnectDependencies {
   healthConnect: HealthConnectLibrary;
   /** This app's. */

@@ -78,11 +78,15 @@ async function toReadingSeries(
   task: TaskContext,
 ): Promise<SampleSeries | undefined> {
   const builder = createSeriesBuilder(sumBy(records, ({ samples = [] }) => samples.length));
+  // Overlapping records repeat a time, and a new record may keep only one reading for each time.
+  const appendedTimesMs = new Set<number>();
   for (const { samples = [] } of records) {
     await forEachChunk(task, samples.length, (startIndex, endIndex) => {
       for (let index = startIndex; index < endIndex; index++) {
         const timeMs = Date.parse(samples[index].time);
         if (timeMs < bounds.startMs || timeMs > bounds.endMs) continue;
+        if (appendedTimesMs.has(timeMs)) continue;
+        appendedTimesMs.add(timeMs);
         builder.append(timeMs, timeMs, decodeValue(recordType, samples[index]));
       }
     });

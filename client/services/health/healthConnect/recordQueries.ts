@@ -23,6 +23,11 @@ const ALL_TIME: TimeRange = { startMs: 0, endMs: Date.UTC(2200, 0) };
 const SERIES_LOOKBACK_MS = 24 * 3_600_000;
 const INTERVAL_LOOKBACK_MS = 15 * 60_000;
 
+/** The end is exclusive, and a reading can be at the workout's last millisecond. */
+function toQueryRange({ startMs, endMs }: TimeRange, lookbackMs: number): TimeRange {
+  return { startMs: startMs - lookbackMs, endMs: endMs + 1 };
+}
+
 async function readAllPages<Type extends RecordType>(
   healthConnect: HealthConnectLibrary,
   recordType: Type,
@@ -68,6 +73,27 @@ export async function findJobSessions(
     .filter(({ tag }) => tag?.repairJobId === repairJobId);
 }
 
+/** Where the records of one job are. `dataOrigin` is this app's package name. */
+export interface JobScope {
+  repairJobId: string;
+  dataOrigin: string;
+  range: TimeRange;
+}
+
+export async function readJobRecords(
+  healthConnect: HealthConnectLibrary,
+  { repairJobId, dataOrigin, range }: JobScope,
+  recordType: DataRecordType,
+): Promise<StoredDataRecord[]> {
+  const records = await readAllPages(healthConnect, recordType, {
+    range: toQueryRange(range, 0),
+    dataOrigin,
+    pageSize: RECORD_FORMATS[recordType].isSeries ? OWN_SERIES_PAGE_SIZE : MAX_PAGE_SIZE,
+  });
+  const prefix = getJobPrefix(repairJobId);
+  return records.filter(({ metadata }) => metadata.clientRecordId?.startsWith(prefix));
+}
+
 /**
  * Health Connect does not link records to a session. For this app's session, returns the job's
  * records. Otherwise returns those of the same app, and of the same device if it has any.
@@ -77,18 +103,16 @@ export async function readSessionRecords(
   { workout, tag, dataOrigin, device }: Session,
   recordType: DataRecordType,
 ): Promise<StoredDataRecord[]> {
-  const { isSeries } = RECORD_FORMATS[recordType];
-  const lookbackMs = isSeries ? SERIES_LOOKBACK_MS : INTERVAL_LOOKBACK_MS;
-  const records = await readAllPages(healthConnect, recordType, {
-    // A reading can be at the workout's last millisecond.
-    range: { startMs: workout.startMs - (tag ? 0 : lookbackMs), endMs: workout.endMs + 1 },
-    dataOrigin,
-    pageSize: tag && isSeries ? OWN_SERIES_PAGE_SIZE : MAX_PAGE_SIZE,
-  });
   if (tag) {
-    const prefix = getJobPrefix(tag.repairJobId);
-    return records.filter(({ metadata }) => metadata.clientRecordId?.startsWith(prefix));
+    const scope = { repairJobId: tag.repairJobId, dataOrigin, range: workout };
+    return readJobRecords(healthConnect, scope, recordType);
   }
+  const { isSeries } = RECORD_FORMATS[recordType];
+  const records = await readAllPages(healthConnect, recordType, {
+    range: toQueryRange(workout, isSeries ? SERIES_LOOKBACK_MS : INTERVAL_LOOKBACK_MS),
+    dataOrigin,
+    pageSize: MAX_PAGE_SIZE,
+  });
   const overlapping = records.filter(({ endTime }) => Date.parse(endTime) >= workout.startMs);
   const sameDevice = overlapping.filter(
     ({ metadata }) =>

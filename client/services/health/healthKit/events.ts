@@ -83,6 +83,8 @@ export function buildEvents(draft: WorkoutAttributes, copiedEvents: NativeEvent[
   const otherEvents = copiedEvents
     .filter(({ type, startMs }) => type !== EVENT_TYPES.lap && startMs <= draft.endMs)
     .map((event) => ({ ...event, endMs: Math.min(event.endMs, draft.endMs) }))
-    .filter((event) => isWithin(event, draft));
+    .filter((event) => isWithin(event, draft))
+    // A segment that was shortened to nothing marks no part of the workout.
+    .filter(({ type, startMs, endMs }) => type !== EVENT_TYPES.segment || startMs < endMs);
   return sortBy([...pauseEvents, ...lapEvents, ...otherEvents], "startMs");
 }
