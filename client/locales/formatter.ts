@@ -54,6 +54,7 @@ export interface Formatter {
   formatMonth(timeMs: number): string;
   formatTime(timeMs: number): string;
   formatDateTime(timeMs: number): string;
+  /** The end has its date if that differs from the start's. */
   formatTimeRange(range: TimeRange): string;
 }
 
@@ -140,6 +141,10 @@ export function createFormatter({
     return (isCurrentYear ? day : dayWithYear).format(timeMs);
   }
 
+  function formatDateTime(timeMs: number): string {
+    return `${formatDate(timeMs)}, ${time.format(timeMs)}`;
+  }
+
   return {
     units,
     formatInteger,
@@ -162,8 +167,11 @@ export function createFormatter({
     formatDate,
     formatMonth: (timeMs) => month.format(timeMs),
     formatTime: (timeMs) => time.format(timeMs),
-    formatDateTime: (timeMs) => `${formatDate(timeMs)}, ${time.format(timeMs)}`,
-    formatTimeRange: ({ startMs, endMs }) => `${time.format(startMs)} – ${time.format(endMs)}`,
+    formatDateTime,
+    formatTimeRange({ startMs, endMs }) {
+      const isOneDay = new Date(startMs).toDateString() === new Date(endMs).toDateString();
+      return `${time.format(startMs)} – ${isOneDay ? time.format(endMs) : formatDateTime(endMs)}`;
+    },
   };
 }
 

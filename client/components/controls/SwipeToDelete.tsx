@@ -1,6 +1,6 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { SPACING } from "@/constants/layout";
@@ -17,11 +17,15 @@ export function SwipeToDelete({
 }: PropsWithChildren<{ onDelete: () => void }>): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  // A row that is dragged or open takes no press.
+  const [isSwiped, setIsSwiped] = useState(false);
   return (
     <Swipeable
       friction={1.5}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableWillOpen={playSelectionHaptic}
+      onSwipeableClose={() => setIsSwiped(false)}
       childrenContainerStyle={{ backgroundColor: palette.surfaceTop }}
       renderRightActions={(_progress, _translation, swipeable) => (
         <Pressable
@@ -40,11 +44,12 @@ export function SwipeToDelete({
         </Pressable>
       )}
     >
-      {children}
+      <View style={isSwiped && styles.swiped}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  swiped: { pointerEvents: "none" },
   action: { width: 88, alignItems: "center", justifyContent: "center", gap: SPACING.xs },
 });

@@ -1,5 +1,6 @@
 import { t } from "i18next";
 import compact from "lodash/compact";
+import omit from "lodash/omit";
 
 import { getDurationSec } from "@/lib/ranges";
 import type { ActivityType } from "@/lib/track/model";
@@ -21,9 +22,10 @@ export interface ActivityFigures {
   averageCadence?: number | null;
 }
 
+/** Leaves heart rate to the segment's charts, so that the problems stay near the top. */
 export function getTrackFigures(statistics: Partial<TrackStatistics>): ActivityFigures {
   return {
-    ...statistics,
+    ...omit(statistics, "averageHeartRate"),
     durationSec: statistics.timeRange && getDurationSec(statistics.timeRange),
   };
 }

@@ -10,7 +10,7 @@ export const track = {
   routeSummary_zero: "Route of {{distance}} with no problems",
   routeSummary_one: "Route of {{distance}} with {{count, number}} problem",
   routeSummary_other: "Route of {{distance}} with {{count, number}} problems",
-  diagnosis: "Check",
+  diagnosis: "Route check",
   intactTitle: "No problems found",
   intactMessage: "No spikes, lost signal or broken times.",
   nameAtTime: "{{name}} at {{time}}",

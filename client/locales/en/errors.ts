@@ -40,7 +40,7 @@ const codes = {
   workoutNotFound: "This workout is no longer in $t(health.name).",
   invalidDraft:
     "This workout has values that $t(health.name) doesn’t accept. Change the setup and try again.",
-  storeFailure: "$t(health.name) didn’t respond as expected. Try again.",
+  storeFailure: "$t(health.name) didn’t respond as expected. Wait a moment and try again.",
 
   targetDeleted: "The original workout is no longer in $t(health.name).",
   targetChanged: "The original workout has changed since your preview. Review the draft again.",

@@ -2,7 +2,7 @@ export const repairs = {
   title: "Repair",
   errorTitle: "Couldn’t load your repairs",
   emptyTitle: "No repairs yet",
-  emptyMessage: "Fix a workout’s route, or merge an indoor ride into it.",
+  emptyMessage: "Fix the route of a watch workout, or merge an indoor ride into it.",
   start: "Start a repair",
   continue: "Continue repair",
   untitled: "New repair",

@@ -95,7 +95,7 @@ export const setup = {
   },
   removeSpikes: {
     title: "Remove GPS spikes",
-    description: "Heart rate and power at those moments stay.",
+    description: "Heart rate and power are kept.",
   },
   metricSources: "Where the data comes from",
   sourceNames: { gpx: "File", workout: "Workout", none: "None", repairedRoute: "New route" },

@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/AppText";
 import { Button } from "@/components/controls/Button";
 import { Notice } from "@/components/feedback/Notice";
 import { RouteView } from "@/components/route/RouteView";
 import { ListScreen } from "@/components/surface/ListScreen";
 import { StatGrid } from "@/components/surface/StatGrid";
+import { Subtitle } from "@/components/surface/Subtitle";
 import { Surface } from "@/components/surface/Surface";
 import type { ProblemFix } from "@/components/track/ProblemRow";
 import { buildStats, getTrackFigures } from "@/components/track/trackStats";
@@ -91,13 +91,13 @@ export function FileContent({
       ref={listRef}
       before={
         <>
-          <AppText variant="caption" color="textSecondary" isCentered>
-            {joinCaption(
+          <Subtitle
+            text={joinCaption(
               t(`sports.${file.activityType}`),
               statistics.timeRange && formatter.formatDateTime(statistics.timeRange.startMs),
               t("track.pointCount", { count: statistics.pointCount }),
             )}
-          </AppText>
+          />
           <Surface>
             <RouteView
               scene={inspection}

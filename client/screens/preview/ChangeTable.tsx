@@ -13,13 +13,15 @@ import { useFormatter } from "@/hooks/useFormatter";
 import type { ReadyRepair, WorkoutSummary } from "@/lib/repair/types";
 import { SAMPLE_TYPES } from "@/lib/workout/model";
 
+import { NoteList } from "./NoteList";
+
 interface Figure {
   label: string;
   getValue: (summary: WorkoutSummary) => number | null | undefined;
   format: (value: number) => string;
 }
 
-/** The totals and the sample counts, before and after the repair. */
+/** The totals and the sample counts before and after the repair, and what it changed. */
 export function ChangeTable({ plan }: { plan: ReadyRepair }): ReactElement {
   const { t } = useTranslation();
   const { formatClock, formatDistance, formatEnergy, formatInteger, formatLength, formatSpeed } =
@@ -63,6 +65,7 @@ export function ChangeTable({ plan }: { plan: ReadyRepair }): ReactElement {
   return (
     <>
       <FigureSection title={t("preview.totals")} figures={totals} plan={plan} />
+      <NoteList notes={plan.notes} />
       <FigureSection title={t("preview.samples")} figures={counts} plan={plan} />
     </>
   );

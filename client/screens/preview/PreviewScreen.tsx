@@ -7,25 +7,28 @@ import { Button } from "@/components/controls/Button";
 import { PendingScreen } from "@/components/feedback/PendingScreen";
 import { MenuSheet, type MenuItem } from "@/components/surface/MenuSheet";
 import { ScrollScreen } from "@/components/surface/ScrollScreen";
+import { Subtitle } from "@/components/surface/Subtitle";
 import { useServices } from "@/context/ServicesContext";
 import { useRepairJob } from "@/hooks/jobQueries";
+import { useFormatter } from "@/hooks/useFormatter";
 import { useHeaderButton } from "@/hooks/useHeaderOptions";
 import { useSaveRepairJob } from "@/hooks/useSaveRepairJob";
 import { useWriteRepairJob } from "@/hooks/useWriteRepairJob";
 import type { RepairOptions } from "@/lib/repair/types";
+import { joinCaption } from "@/locales/formatter";
 import { getJobTitle } from "@/locales/labels";
 import type { ScreenProps } from "@/navigation/types";
 import { previewRepairJob } from "@/services/repair/previewRepairJob";
 
 import { DeleteDraftSheet } from "../repairs/DeleteDraftSheet";
 import { ChangeTable } from "./ChangeTable";
-import { NoteList } from "./NoteList";
 import { PreviewNotices } from "./PreviewNotices";
 import { RouteComparison } from "./RouteComparison";
 
 export function PreviewScreen({ route, navigation }: ScreenProps<"Preview">): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
+  const { formatDateTime } = useFormatter();
   const queryClient = useQueryClient();
   const { jobId } = route.params;
   const job = useRepairJob(jobId).data;
@@ -89,6 +92,7 @@ export function PreviewScreen({ route, navigation }: ScreenProps<"Preview">): Re
   }
 
   const { plan } = preview;
+  const startMs = (plan.timelines.workout ?? plan.timelines.file)?.startMs;
   const changeOptions = (changes: Partial<RepairOptions>): void =>
     saving.mutate(
       { ...preview.job, options: { ...preview.job.options, ...changes } },
@@ -113,17 +117,18 @@ export function PreviewScreen({ route, navigation }: ScreenProps<"Preview">): Re
         </>
       }
     >
+      <Subtitle
+        text={joinCaption(
+          t(`modes.${preview.job.options.mode}.title`),
+          !!startMs && formatDateTime(startMs),
+        )}
+      />
       <PreviewNotices preview={preview} onChangeOptions={changeOptions} />
       {plan.status === "ready" && (
         <RouteComparison plan={plan} recording={preview.sources.recording} />
       )}
-      <Timelines timelines={plan.timelines} />
-      {plan.status === "ready" && (
-        <>
-          <ChangeTable plan={plan} />
-          <NoteList notes={plan.notes} />
-        </>
-      )}
+      {plan.timelines.file && plan.timelines.workout && <Timelines timelines={plan.timelines} />}
+      {plan.status === "ready" && <ChangeTable plan={plan} />}
       {progressSheet}
       {sheets}
     </ScrollScreen>

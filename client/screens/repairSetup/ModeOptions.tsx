@@ -12,7 +12,7 @@ import type { LoadedSources } from "./useRepairSetup";
 
 interface ModeOptionsProps {
   loaded: LoadedSources | undefined;
-  selectedMode: RepairMode | null;
+  selectedMode: RepairMode;
   onSelect: (mode: RepairMode) => void;
 }
 

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/controls/Button";
+import { ScreenSkeleton } from "@/components/feedback/ScreenSkeleton";
 import { showToast } from "@/components/feedback/Toast";
 import { ScrollScreen } from "@/components/surface/ScrollScreen";
 import { useSaveRepairJob } from "@/hooks/useSaveRepairJob";
@@ -50,6 +51,12 @@ export function SetupForm({ jobId, initialChoices, onPreview }: SetupFormProps):
     if (job) onPreview(job.id);
   }
 
+  if (isLoading && !hasChanges)
+    return (
+      <ScrollScreen>
+        <ScreenSkeleton rowCount={4} />
+      </ScrollScreen>
+    );
   return (
     <ScrollScreen
       footer={
@@ -72,11 +79,7 @@ export function SetupForm({ jobId, initialChoices, onPreview }: SetupFormProps):
         )
       }
     >
-      <ModeOptions
-        loaded={loaded}
-        selectedMode={isLoading ? null : options.mode}
-        onSelect={repairSetup.selectMode}
-      />
+      <ModeOptions loaded={loaded} selectedMode={options.mode} onSelect={repairSetup.selectMode} />
       <SourceSection
         repairSetup={repairSetup}
         openPicker={openPicker}

@@ -1,5 +1,4 @@
-import mean from "lodash/mean";
-import { useCallback, useMemo, type ReactElement } from "react";
+import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TimeChart } from "@/components/charts/TimeChart";
@@ -9,13 +8,17 @@ import { buildSampleSeries } from "@/lib/drawing/chartSeries";
 import type { TaskContext } from "@/lib/task";
 import type { SampleSeries, Workout } from "@/lib/workout/model";
 
+interface HeartRateChartProps {
+  samples: SampleSeries;
+  average: number;
+  workout: Workout;
+}
+
 export function HeartRateChart({
   samples,
+  average,
   workout,
-}: {
-  samples: SampleSeries;
-  workout: Workout;
-}): ReactElement | null {
+}: HeartRateChartProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatHeartRate } = useFormatter();
   const series = useTaskResult(
@@ -24,7 +27,7 @@ export function HeartRateChart({
       [samples, workout],
     ),
   );
-  const average = useMemo(() => mean(samples.values), [samples]);
+
   if (!series) return null;
   return (
     <TimeChart

@@ -1,29 +1,26 @@
-import { useNavigation } from "@react-navigation/native";
+import mean from "lodash/mean";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/controls/Button";
 import { Notice } from "@/components/feedback/Notice";
 import { RouteConsentNotice } from "@/components/health/RouteConsentNotice";
 import { RouteView } from "@/components/route/RouteView";
 import { ListScreen } from "@/components/surface/ListScreen";
 import { StatGrid } from "@/components/surface/StatGrid";
+import { Subtitle } from "@/components/surface/Subtitle";
 import { Surface } from "@/components/surface/Surface";
-import type { ProblemFix } from "@/components/track/ProblemRow";
 import { buildStats } from "@/components/track/trackStats";
 import { useDiagnosis } from "@/components/track/useDiagnosis";
 import { useFormatter } from "@/hooks/useFormatter";
-import type { Problem } from "@/lib/track/types";
 import { getActiveDurationSec } from "@/lib/workout/model";
 import { joinCaption } from "@/locales/formatter";
 import type { WorkoutDetails } from "@/services/workouts/readWorkout";
 
 import { HeartRateChart } from "./HeartRateChart";
+import { WorkoutActions } from "./WorkoutActions";
 
 export function WorkoutContent({ details }: { details: WorkoutDetails }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const formatter = useFormatter();
   const { workout, route, analysis, heartRate } = details;
   const workoutUuid = workout.uuid;
@@ -31,22 +28,16 @@ export function WorkoutContent({ details }: { details: WorkoutDetails }): ReactE
     () => (route.status === "available" && analysis ? { ...analysis, track: route.track } : null),
     [route, analysis],
   );
-  const hasOnlySpikes =
-    !!scene?.problems.length && scene.problems.every(({ kind }) => kind === "spike");
-  const removeSpikes = (): void =>
-    navigation.navigate("RepairSetup", { workoutUuid, mode: "removeSpikes" });
-
-  function getFix({ kind }: Problem): ProblemFix {
-    return t(`problems.${kind}.workoutFix`);
-  }
 
   const { problemSections, gapSections, highlightRange, listRef } = useDiagnosis({
     analysis: scene,
     startMs: workout.startMs,
-    getFix,
+    getFix: ({ kind }) => t(`problems.${kind}.workoutFix`),
   });
+  const averageHeartRate = useMemo(() => heartRate && mean(heartRate.values), [heartRate]);
   const figures = {
     ...workout,
+    averageHeartRate,
     durationSec: getActiveDurationSec(workout),
     elevationGainM: workout.elevationGainM ?? scene?.statistics.elevationGainM,
   };
@@ -56,9 +47,9 @@ export function WorkoutContent({ details }: { details: WorkoutDetails }): ReactE
       ref={listRef}
       before={
         <>
-          <AppText variant="caption" color="textSecondary" isCentered>
-            {joinCaption(formatter.formatDateTime(workout.startMs), workout.sourceName)}
-          </AppText>
+          <Subtitle
+            text={joinCaption(formatter.formatDateTime(workout.startMs), workout.sourceName)}
+          />
           {details.hasReplacement && (
             <Notice
               tone="warning"
@@ -79,7 +70,7 @@ export function WorkoutContent({ details }: { details: WorkoutDetails }): ReactE
             )}
             <StatGrid stats={buildStats(figures, workout.activityType, formatter)} />
           </Surface>
-          {route.status === "none" && (
+          {route.status === "none" && !details.hasReplacement && (
             <Notice
               tone="info"
               title={t("workoutDetail.noRouteTitle")}
@@ -90,25 +81,13 @@ export function WorkoutContent({ details }: { details: WorkoutDetails }): ReactE
         </>
       }
       sections={[...problemSections, ...gapSections]}
-      after={heartRate && <HeartRateChart samples={heartRate} workout={workout} />}
-      footer={
-        <>
-          {hasOnlySpikes && (
-            <Button
-              variant="accent"
-              icon="zap-off"
-              label={t("modes.removeSpikes.title")}
-              onPress={removeSpikes}
-            />
-          )}
-          <Button
-            variant={hasOnlySpikes ? "secondary" : "accent"}
-            icon="tool"
-            label={t("workoutDetail.repair")}
-            onPress={() => navigation.navigate("RepairSetup", { workoutUuid })}
-          />
-        </>
+      after={
+        heartRate &&
+        averageHeartRate !== null && (
+          <HeartRateChart samples={heartRate} average={averageHeartRate} workout={workout} />
+        )
       }
+      footer={<WorkoutActions details={details} />}
     />
   );
 }

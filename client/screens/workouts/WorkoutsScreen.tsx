@@ -1,10 +1,12 @@
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { PendingScreen } from "@/components/feedback/PendingScreen";
 import { AccessCard } from "@/components/health/AccessCard";
 import { RouteIllustration } from "@/components/route/RouteIllustration";
 import { ScrollScreen } from "@/components/surface/ScrollScreen";
+import { SPACING } from "@/constants/layout";
 import { useHealthAccess } from "@/hooks/healthQueries";
 import { useHeaderButton } from "@/hooks/useHeaderOptions";
 import { canReadWorkouts } from "@/services/workouts/canReadWorkouts";
@@ -27,8 +29,10 @@ export function WorkoutsScreen(): ReactElement {
   if (!canReadWorkouts(access)) {
     return (
       <ScrollScreen>
-        <AccessCard access={access} />
-        <RouteIllustration variant="workouts" />
+        <View style={styles.access}>
+          <RouteIllustration variant="workouts" />
+          <AccessCard access={access} />
+        </View>
       </ScrollScreen>
     );
   }
@@ -39,3 +43,7 @@ export function WorkoutsScreen(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  access: { flexGrow: 1, justifyContent: "center", gap: SPACING.lg },
+});
