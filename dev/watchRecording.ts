@@ -26,9 +26,9 @@ export interface WatchRecordingOptions {
   uuid?: string;
 }
 
-type Sample = [startMs: number, endMs: number, value: number];
+export type Sample = [startMs: number, endMs: number, value: number];
 
-function toSeries(samples: Sample[]): SampleSeries | undefined {
+export function toSeries(samples: Sample[]): SampleSeries | undefined {
   if (samples.length === 0) return undefined;
   return {
     startMs: Float64Array.from(samples, ([startMs]) => startMs),

@@ -63,3 +63,17 @@ it("generates distance samples that sum to the listed distance of a lazy workout
   const { samples } = await load();
   expect(sum(samples.distance!.values)).toBeCloseTo(workout.distanceM!);
 });
+
+it("samples a watch's heart rate every 5 s", async () => {
+  const { startMs } = (await createSpikedRun(TODAY_MS)).samples.heartRate!;
+  expect(new Set(startMs.slice(1).map((timeMs, index) => timeMs - startMs[index]))).toEqual(
+    new Set([5000]),
+  );
+});
+
+it("gives a watch run steps and no cadence", async () => {
+  const { workout, samples } = await createSpikedRun(TODAY_MS);
+  const durationMinutes = (workout.endMs - workout.startMs) / 60_000;
+  expect(sum(samples.steps!.values) / durationMinutes).toBeCloseTo(170, -1);
+  expect(samples.cadence).toBeUndefined();
+});

@@ -24,6 +24,13 @@ function decodeColumn(_key: string, value: { float64?: (number | null)[] } | nul
   return value?.float64 ? Float64Array.from(value.float64, (element) => element ?? NaN) : value;
 }
 
+/** In a browser, expo-sqlite returns corrupt BLOBs in every row after a query's first. */
+async function readChange(database: SqlDatabase, key: string): Promise<FakeStoreChange> {
+  const source = "SELECT json FROM changes WHERE key = ?";
+  const [{ json }] = await database.getAllAsync<{ json: Uint8Array }>(source, [key]);
+  return JSON.parse(strFromU8(json), decodeColumn);
+}
+
 export async function openChangeLog(database: SqlDatabase): Promise<ChangeLog> {
   // A BLOB, because expo-sqlite transfers long text slowly in a browser.
   await database.execAsync("CREATE TABLE IF NOT EXISTS changes (key TEXT PRIMARY KEY, json BLOB)");
@@ -33,8 +40,8 @@ export async function openChangeLog(database: SqlDatabase): Promise<ChangeLog> {
       await database.runAsync("REPLACE INTO changes VALUES (?, ?)", [getKey(change), json]);
     },
     async readAll() {
-      const rows = await database.getAllAsync<{ json: Uint8Array }>("SELECT json FROM changes", []);
-      return rows.map(({ json }) => JSON.parse(strFromU8(json), decodeColumn));
+      const rows = await database.getAllAsync<{ key: string }>("SELECT key FROM changes", []);
+      return Promise.all(rows.map(({ key }) => readChange(database, key)));
     },
   };
 }

@@ -2,12 +2,12 @@ import type { Track } from "@/lib/track/model";
 import { sliceTrack } from "@/lib/track/selection";
 import type { WorkoutRecording } from "@/lib/workout/model";
 
-import { createWatchRecording } from "../watchRecording";
 import type { ActivitySpec } from "./activity";
 import { getStartMs } from "./dates";
 import { createRandomActivity } from "./history";
 import { DEVICES, generateTrack } from "./recording";
 import { createSampleFile, type SampleFile } from "./sampleFile";
+import { createSampleRecording } from "./sampleRecording";
 
 const UNUSUAL_NAMES = [
   "Sunday long run along the canal, over the old railway viaduct and back through the botanic gardens",
@@ -57,7 +57,7 @@ export async function createEdgeCaseFiles(todayMs: number): Promise<SampleFile[]
 
 /** The watch workout of "Thirty-hour brevet", from a source with a long name. */
 export async function createThirtyHourWorkout(todayMs: number): Promise<WorkoutRecording> {
-  const recording = await createWatchRecording(
+  const recording = await createSampleRecording(
     { activityType: "ride", track: generateThirtyHourTrack(todayMs) },
     { hasRoute: true, uuid: "thirty-hour-ride" },
   );

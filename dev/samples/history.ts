@@ -3,11 +3,12 @@ import times from "lodash/times";
 import type { SampleSeries, Workout, WorkoutRecording } from "@/lib/workout/model";
 
 import type { LazyRecording } from "../health/workoutTable";
-import { createWatchRecording, createWatchWorkout } from "../watchRecording";
+import { createWatchWorkout } from "../watchRecording";
 import type { ActivitySpec } from "./activity";
 import { getStartMs } from "./dates";
 import { createRandom } from "./random";
 import { DEVICES, generateTrack } from "./recording";
+import { createSampleRecording } from "./sampleRecording";
 
 const INDOOR_RIDE_PERIOD = 2;
 const ACTIVITY_PROFILES = {
@@ -51,7 +52,7 @@ async function generateRecording(
   activity: ActivitySpec,
   workout: Workout,
 ): Promise<WorkoutRecording> {
-  const recording = await createWatchRecording(
+  const recording = await createSampleRecording(
     { activityType: activity.activityType, track: generateTrack(activity, DEVICES.watch) },
     { hasRoute: !workout.isIndoor },
   );

@@ -1,12 +1,12 @@
 import { sliceTrack } from "@/lib/track/selection";
 import type { WorkoutRecording } from "@/lib/workout/model";
 
-import { createWatchRecording } from "../watchRecording";
 import type { ActivitySpec } from "./activity";
 import { getStartMs } from "./dates";
 import { addSpike, removePositions, removeTimes } from "./faults";
 import { DEVICES, generateTrack } from "./recording";
 import { createSampleFile, type SampleFile } from "./sampleFile";
+import { createSampleRecording } from "./sampleRecording";
 
 /** A file and the watch workout of the same activity. */
 export interface SamplePair {
@@ -40,7 +40,7 @@ export async function createIndoorRidePair(
       "ride",
       generateTrack(trainerRide, DEVICES.indoorTrainer),
     ),
-    recording: await createWatchRecording(
+    recording: await createSampleRecording(
       { activityType: "ride", track: generateTrack(ride, DEVICES.watch) },
       { hasRoute: false, uuid: "indoor-ride" },
     ),
@@ -69,7 +69,7 @@ export async function createBrokenRunPair(todayMs: number): Promise<SamplePair> 
   watchTrack = addSpike(watchTrack, { startIndex: 2410, endIndex: 2411 }, { x: -120, y: -150 });
   return {
     file: await createSampleFile("Harbour loop", "run", phoneTrack),
-    recording: await createWatchRecording(
+    recording: await createSampleRecording(
       { activityType: "run", track: watchTrack },
       { hasRoute: true, uuid: "broken-run" },
     ),
@@ -89,7 +89,7 @@ export async function createPlannedRoutePair(todayMs: number): Promise<SamplePai
     reliefM: 20,
   };
   const plannedTrack = removeTimes(generateTrack(run, DEVICES.routePlanner));
-  const recording = await createWatchRecording(
+  const recording = await createSampleRecording(
     { activityType: "run", track: generateTrack(run, DEVICES.watch) },
     { hasRoute: true, uuid: "routeless-run" },
   );

@@ -1,10 +1,10 @@
 import type { WorkoutRecording } from "@/lib/workout/model";
 
-import { createWatchRecording } from "../watchRecording";
 import type { ActivitySpec } from "./activity";
 import { getStartMs } from "./dates";
 import { addSpike, insertPause } from "./faults";
 import { DEVICES, generateTrack } from "./recording";
+import { createSampleRecording } from "./sampleRecording";
 
 /** A run with three spikes and no matching file. */
 export function createSpikedRun(todayMs: number): Promise<WorkoutRecording> {
@@ -23,7 +23,7 @@ export function createSpikedRun(todayMs: number): Promise<WorkoutRecording> {
   track = addSpike(track, { startIndex: 312, endIndex: 313 }, { x: 130, y: -200 });
   track = addSpike(track, { startIndex: 940, endIndex: 944 }, { x: -250, y: 180 });
   track = addSpike(track, { startIndex: 1511, endIndex: 1512 }, { x: 110, y: 100 });
-  return createWatchRecording(
+  return createSampleRecording(
     { activityType: "run", track },
     { hasRoute: true, uuid: "spiked-run" },
   );
@@ -46,7 +46,7 @@ export async function createPausedHike(todayMs: number): Promise<WorkoutRecordin
   const pauses = track.segmentStartIndexes
     .slice(1)
     .map((index) => ({ startMs: track.timeMs[index - 1] + 1000, endMs: track.timeMs[index] }));
-  const recording = await createWatchRecording(
+  const recording = await createSampleRecording(
     { activityType: "walk", track },
     { hasRoute: true, uuid: "paused-hike" },
   );

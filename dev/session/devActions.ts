@@ -2,7 +2,7 @@ import { reloadAppAsync } from "expo";
 import { Platform } from "react-native";
 
 import { readActivityFile } from "@/lib/formats/readActivityFile";
-import type { Workout } from "@/lib/workout/model";
+import type { Workout, WorkoutRecording } from "@/lib/workout/model";
 import type { FileSource } from "@/services/files/fileAccess";
 
 import { blockingTask } from "../blockingTask";
@@ -29,7 +29,12 @@ function getStandIns(): StandIns {
 
 /** The app rereads the health store when it returns to the foreground. */
 function simulateForeground(): void {
-  if (Platform.OS === "web") document.dispatchEvent(new Event("visibilitychange"));
+  if (Platform.OS !== "web") return;
+  // Only a change counts, so an own property shadows the browser's value for one event.
+  Object.defineProperty(document, "visibilityState", { value: "hidden", configurable: true });
+  document.dispatchEvent(new Event("visibilitychange"));
+  Reflect.deleteProperty(document, "visibilityState");
+  document.dispatchEvent(new Event("visibilitychange"));
 }
 
 async function relaunch(changes: Partial<Scenario>): Promise<void> {
@@ -88,6 +93,9 @@ export const devActions = {
   hideControl: async (): Promise<void> => useIsControlHidden.setState(true),
 
   getStoredWorkouts: (): Workout[] => getStandIns().healthStore.getStoredWorkouts(),
+
+  getStoredRecording: (uuid: string): Promise<WorkoutRecording | null> =>
+    getStandIns().healthStore.getStoredRecording(uuid),
 };
 
 declare global {
