@@ -1,0 +1,34 @@
+import { test } from "./fixtures";
+
+test("edge cases", async ({ app }) => {
+  await app.launch({ data: "edge" });
+  await app.captureScrolling("90-edge-files");
+  await app.pressButton(/^Sunday long run/);
+  await app.capture("91-long-name");
+  await app.pressButton("More actions");
+  await app.capture("91-long-name-menu");
+  await app.dismissSheet();
+  await app.pressButton("Back", /^جولة/);
+  await app.capture("92-arabic-name");
+  await app.pressButton("Back", /^One point/);
+  await app.captureScrolling("93-one-point");
+  await app.pressButton(/Segment 1/);
+  await app.capture("93-one-point-segment");
+  await app.pressButton("Back", "More actions", /Trim start/);
+  await app.capture("93-one-point-trim");
+  await app.pressButton("Back", "Back", /^Ten thousand gaps/);
+  await app.capture("94-gaps");
+  await app.pressButton(/Show 10,000 gaps/);
+  await app.captureScrolling("94-gaps-expanded");
+  await app.pressButton("Back", /^Thirty-hour/);
+  await app.capture("95-thirty-hours-file");
+  await app.pressButton("Use in repair");
+  await app.captureScrolling("96-thirty-hours-setup");
+  await app.pressButton("Preview");
+  await app.captureScrolling("97-thirty-hours-preview");
+  await app.pressButton("Back", "Back", "Back");
+  await app.openTab("Workouts");
+  await app.capture("98-long-source-name");
+  await app.pressButton(/^Ride\./);
+  await app.captureScrolling("99-thirty-hours-workout");
+});
