@@ -41,6 +41,11 @@ module.exports = {
       preset: "jest-expo",
       testMatch: ["**/__tests__/**/*.test.tsx"],
       resolver: "react-native-worklets/jest/resolver",
+      // Timeouts count fake time, so the load of the machine cannot fail a query.
+      fakeTimers: {
+        enableGlobally: true,
+        doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+      },
       setupFiles: ["react-native-gesture-handler/jestSetup"],
       setupFilesAfterEnv: ["<rootDir>/test/setupScreenTests.ts"],
     },
