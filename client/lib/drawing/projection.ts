@@ -1,6 +1,6 @@
 import type { IndexRange } from "../ranges";
 import { forEachChunk, type TaskContext } from "../task";
-import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "../track/distance";
+import { METERS_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from "../track/distance";
 import { getRecordCount, hasPosition, type Track } from "../track/model";
 
 /** Excluded parts leave the frame when they would shrink the rest by more than this factor. */
@@ -31,11 +31,6 @@ interface Frame {
   centerLongitude: number;
   metersPerDegreeLongitude: number;
   sizeM: Size;
-}
-
-/** Returns the equivalent of `degrees` between -180 and 180. */
-function wrapDegrees(degrees: number): number {
-  return degrees - 360 * Math.round(degrees / 360);
 }
 
 async function findPointIndexes(
@@ -71,7 +66,7 @@ async function computeFrame(
   await forEachChunk(task, pointIndexes.length, (startIndex, endIndex) => {
     for (let position = startIndex; position < endIndex; position++) {
       const index = pointIndexes[position];
-      unwrappedLongitude += wrapDegrees(longitude[index] - unwrappedLongitude);
+      unwrappedLongitude += wrapLongitude(longitude[index] - unwrappedLongitude);
       west = Math.min(west, unwrappedLongitude);
       east = Math.max(east, unwrappedLongitude);
       south = Math.min(south, latitude[index]);
@@ -119,7 +114,7 @@ export async function projectTrack(
   const y = new Float32Array(x.length);
   await forEachChunk(task, x.length, (startIndex, endIndex) => {
     for (let index = startIndex; index < endIndex; index++) {
-      x[index] = wrapDegrees(track.longitude[index] - centerLongitude) * metersPerDegreeLongitude;
+      x[index] = wrapLongitude(track.longitude[index] - centerLongitude) * metersPerDegreeLongitude;
       y[index] = (centerLatitude - track.latitude[index]) * METERS_PER_DEGREE;
     }
   });

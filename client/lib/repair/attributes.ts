@@ -6,6 +6,7 @@ import type { TaskContext } from "../task";
 import { findGaps } from "../track/gaps";
 import type { ActivityType, Track } from "../track/model";
 import type { Workout, WorkoutAttributes } from "../workout/model";
+import { intersectRanges } from "./overlap";
 import type { PreparedTrack } from "./prepareTrack";
 import { countPoints, getSortedTimeRange } from "./records";
 import type { RepairInput } from "./types";
@@ -33,12 +34,16 @@ async function createFileAttributes(
   activityType: ActivityType,
   task: TaskContext,
 ): Promise<WorkoutAttributes> {
+  const { startMs, endMs } = getSortedTimeRange(track);
+  const pauses = await findPauses(track, activityType, task);
   return {
-    ...getSortedTimeRange(track),
+    startMs,
+    endMs,
     activityType,
     sport: activityType,
     isIndoor: (await countPoints(track, task)) === 0,
-    pauses: await findPauses(track, activityType, task),
+    // `clipRoute` writes the last point at `endMs - 1`, which must be outside a final pause.
+    pauses: intersectRanges(pauses, { startMs, endMs: endMs - 1 }),
     laps: [],
     distanceM: null,
     energyKcal: null,
@@ -57,16 +62,6 @@ function extendAttributes(original: WorkoutAttributes, file: WorkoutAttributes):
     intersectRanges(file.pauses, { startMs: original.endMs, endMs }),
   ].flat();
   return { ...original, startMs, endMs, pauses };
-}
-
-/** Returns the non-empty parts of `ranges` that are within `bounds`. */
-export function intersectRanges(ranges: TimeRange[], bounds: TimeRange): TimeRange[] {
-  return ranges
-    .map(({ startMs, endMs }) => ({
-      startMs: Math.max(startMs, bounds.startMs),
-      endMs: Math.min(endMs, bounds.endMs),
-    }))
-    .filter(({ startMs, endMs }) => startMs < endMs);
 }
 
 /** Stops and segment breaks. A stop during which sensors kept recording is not a pause. */

@@ -9,7 +9,7 @@ import { buildSamples } from "./buildSamples";
 import { applyCapabilities } from "./capabilities";
 import { createContext, getTimelines, type RepairContext } from "./context";
 import { accumulateRouteDistance } from "./fileSamples";
-import { findRouteWarnings, findSourceWarnings, listNotes } from "./findings";
+import { findCoverageWarnings, findRouteWarnings, findSourceWarnings, listNotes } from "./findings";
 import { doesModeNeedFile, doesModeNeedWorkout } from "./options";
 import { prepareFile } from "./prepareTrack";
 import { findIndexRange } from "./records";
@@ -36,6 +36,7 @@ export async function buildRepairPlan(input: RepairInput, task: TaskContext): Pr
   const warnings = [
     ...findSourceWarnings(context, source, timelines),
     ...findRouteWarnings(context, route, totals[totals.length - 1], draft),
+    ...(await findCoverageWarnings(context, completeDraft, task)),
   ];
   if (omittedItems.length > 0) warnings.push({ code: "unsupportedData", items: omittedItems });
   const writtenPoints = draft.route ?? route.points;

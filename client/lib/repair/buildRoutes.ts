@@ -10,6 +10,7 @@ import { countSignalLosses } from "./gaps/routeGaps";
 import { doesModeRepairRoute } from "./metricSources";
 import { prepareTrack, type PreparedTrack } from "./prepareTrack";
 import { accumulateSamples } from "./runningTotal";
+import { NO_UNTIMED_POINTS, type UntimedPoints } from "./untimedPoints";
 
 /** Points that a draft can take, and what was done to obtain them. */
 export interface Route {
@@ -17,7 +18,7 @@ export interface Route {
   removedSpikes: Spike[];
   clippedCount: number;
   pausedCount: number;
-  untimedCount: number;
+  untimed: UntimedPoints;
   hasEstimatedTimes: boolean;
   filledTimeRanges: TimeRange[];
   unfilledCount: number;
@@ -28,7 +29,7 @@ const EMPTY_ROUTE: Route = {
   removedSpikes: [],
   clippedCount: 0,
   pausedCount: 0,
-  untimedCount: 0,
+  untimed: NO_UNTIMED_POINTS,
   hasEstimatedTimes: false,
   filledTimeRanges: [],
   unfilledCount: 0,
@@ -77,12 +78,12 @@ async function buildWorkoutRoute(context: RepairContext, task: TaskContext): Pro
 }
 
 async function clipPreparedTrack(
-  { track, removedSpikes, untimedPointCount }: PreparedTrack,
+  { track, removedSpikes, untimed }: PreparedTrack,
   { attributes, clock }: RepairContext,
   task: TaskContext,
 ): Promise<Route> {
   const clipped = await clipRoute(track, attributes, clock, task);
-  return { ...EMPTY_ROUTE, ...clipped, removedSpikes, untimedCount: untimedPointCount };
+  return { ...EMPTY_ROUTE, ...clipped, removedSpikes, untimed };
 }
 
 async function fillOrCountGaps(

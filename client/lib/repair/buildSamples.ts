@@ -4,11 +4,16 @@ import pickBy from "lodash/pickBy";
 import type { TimeRange } from "../ranges";
 import type { TaskContext } from "../task";
 import type { Track } from "../track/model";
-import { isOnFoot, type SampleType, type WorkoutSamples } from "../workout/model";
-import { concatSeries, convertToRate } from "../workout/series";
-import { intersectRanges } from "./attributes";
+import {
+  isOnFoot,
+  type SampleSeries,
+  type SampleType,
+  type WorkoutSamples,
+} from "../workout/model";
+import { clipCounts, clipSeries, concatSeries, convertToRate } from "../workout/series";
 import type { RepairContext } from "./context";
 import { accumulateFileDistance, buildCadenceSamples, buildReadings } from "./fileSamples";
+import { intersectRanges } from "./overlap";
 import { sampleRunningTotal } from "./runningTotal";
 
 const SAMPLED_METRICS = ["distance", "power", "cadence", "heartRate", "energy"] as const;
@@ -29,11 +34,15 @@ export async function buildSamples(
       buildFileSamples(metric, intervals, measuredPoints, context, task);
     if (source === "workout") {
       samples = { ...samples, ...(await extendSamples(types, sampleFile, context, task)) };
+    } else if (source === "gpx") {
+      const fileSamples = await sampleFile(clock.intervals);
+      // The watch's distance is not continued, because the total would contradict the route.
+      const watchSamples = metric === "distance" ? {} : workoutSamples;
+      for (const type of types) {
+        samples[type] = await continueSeries(type, fileSamples[type], watchSamples[type], task);
+      }
     } else {
-      samples = {
-        ...omit(samples, types),
-        ...(source === "gpx" ? await sampleFile(clock.intervals) : {}),
-      };
+      samples = omit(samples, types);
     }
   }
   if (samples.speed && options.metricSources.distance === "gpx") {
@@ -69,6 +78,23 @@ async function buildFileSamples(
     default:
       return { [metric]: await buildReadings(track, metric, sampling, task) };
   }
+}
+
+/** Before the file's first sample and after its last, the watch's measurements are the only ones. */
+async function continueSeries(
+  type: SampleType,
+  file: SampleSeries | undefined,
+  watch: SampleSeries | undefined,
+  task: TaskContext,
+): Promise<SampleSeries | undefined> {
+  if (!file || !watch) return file ?? watch;
+  const clip = type === "steps" ? clipCounts : clipSeries;
+  const before = { startMs: -Infinity, endMs: file.startMs[0] - 1 };
+  const after = { startMs: file.endMs[file.endMs.length - 1] + 1, endMs: Infinity };
+  return concatSeries(
+    [await clip(watch, before, task), file, await clip(watch, after, task)],
+    task,
+  );
 }
 
 /** Where the workout was extended, the file's measurements continue those of the watch. */

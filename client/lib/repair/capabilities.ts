@@ -13,7 +13,7 @@ import { reduceRoute } from "./reduceRoute";
 
 export interface SupportedDraft {
   draft: WorkoutDraft;
-  /** What the complete draft has and the store cannot take. */
+  /** What the complete draft or its original has and the store cannot take. */
   omittedItems: (SampleType | WorkoutDetail)[];
 }
 
@@ -27,7 +27,6 @@ export async function applyCapabilities(
   const omittedTypes = SAMPLE_TYPES.filter(
     (type) => draft.samples[type] && !samples[type] && !(type === "cadence" && isCadenceInSteps),
   );
-  const omittedDetails = unsupportedDetails.filter((detail) => hasDetail(draft, detail));
   return {
     draft: {
       ...draft,
@@ -35,16 +34,7 @@ export async function applyCapabilities(
       route: draft.route && (await reduceRoute(draft.route, maxRoutePointCount ?? Infinity, task)),
       distanceM: omittedTypes.includes("distance") ? null : draft.distanceM,
       energyKcal: omittedTypes.includes("energy") ? null : draft.energyKcal,
-      pauses: omittedDetails.includes("pauses") ? [] : draft.pauses,
-      laps: omittedDetails.includes("laps") ? [] : draft.laps,
-      elevationGainM: omittedDetails.includes("elevationGain") ? null : draft.elevationGainM,
     },
-    omittedItems: [...omittedTypes, ...omittedDetails],
+    omittedItems: [...omittedTypes, ...unsupportedDetails],
   };
-}
-
-function hasDetail(draft: WorkoutDraft, detail: WorkoutDetail): boolean {
-  if (detail === "pauses" || detail === "laps") return draft[detail].length > 0;
-  // The other details are in `storeAttributes`, which only the store can interpret.
-  return detail !== "elevationGain" || draft.elevationGainM !== null;
 }

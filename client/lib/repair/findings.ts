@@ -1,7 +1,11 @@
+import type { TaskContext } from "../task";
 import { getRecordCount } from "../track/model";
 import { isOnFoot, type WorkoutDraft } from "../workout/model";
+import { forEachSample } from "../workout/series";
 import type { Route } from "./buildRoutes";
 import type { RepairContext } from "./context";
+import { doesModeRepairRoute } from "./metricSources";
+import { accumulateSamples, interpolate } from "./runningTotal";
 import type { RepairFile, RepairNote, RepairTimelines, RepairWarning } from "./types";
 
 const MIN_OVERLAP_FRACTION = 0.5;
@@ -39,11 +43,12 @@ export function findRouteWarnings(
   const warnings: RepairWarning[] = [];
   if (mode === "fillGaps" && route.unfilledCount > 0)
     warnings.push({ code: "unfilledGaps", count: route.unfilledCount });
+  if (route.untimed.distanceM > 0)
+    warnings.push({ code: "untimedRoute", distanceM: route.untimed.distanceM });
   const workoutDistanceM = recording?.workout.distanceM;
   if (!workoutDistanceM || !draft.route) return warnings;
 
   const isPlanOff =
-    mode === "replaceRoute" &&
     route.hasEstimatedTimes &&
     Math.abs(routeDistanceM / workoutDistanceM - 1) > ROUTE_LENGTH_TOLERANCE;
   const isRouteIncomplete =
@@ -64,13 +69,38 @@ export function findRouteWarnings(
   return warnings;
 }
 
+/** Warns if the file's distance replaces the watch's and lacks a part of the workout. */
+export async function findCoverageWarnings(
+  { options, workoutSamples, attributes, clock }: RepairContext,
+  draft: WorkoutDraft,
+  task: TaskContext,
+): Promise<RepairWarning[]> {
+  const isFromFile = options.metricSources.distance === "gpx" && !doesModeRepairRoute(options.mode);
+  const workoutDistanceM = attributes.distanceM;
+  if (!isFromFile || !workoutDistanceM || !workoutSamples.distance) return [];
+
+  const { activeMs, totals } = await accumulateSamples(workoutSamples.distance, clock, task);
+  const getTotalM = (timeMs: number): number =>
+    interpolate(activeMs, totals, clock.toActiveMs(timeMs));
+  let distanceM = workoutDistanceM;
+  const subtractCovered = (startMs: number, endMs: number): void => {
+    distanceM -= getTotalM(endMs) - getTotalM(startMs);
+  };
+  await forEachSample(draft.samples.distance, subtractCovered, task);
+  // A long sample spreads its distance over stops too, so the totals must differ as well.
+  const lostM = Math.min(distanceM, workoutDistanceM - (draft.distanceM ?? 0));
+  return lostM > DISTANCE_TOLERANCE * workoutDistanceM
+    ? [{ code: "uncoveredDistance", distanceM }]
+    : [];
+}
+
 export function listNotes(route: Route, draft: WorkoutDraft): RepairNote[] {
   const countedNotes = [
     { code: "filledGaps", count: route.filledTimeRanges.length },
     { code: "removedSpikes", count: route.removedSpikes.length },
     { code: "clippedPoints", count: route.clippedCount },
     { code: "pausedPoints", count: route.pausedCount },
-    { code: "untimedPoints", count: route.untimedCount },
+    { code: "untimedPoints", count: route.untimed.count },
   ] as const;
   const notes: RepairNote[] = countedNotes.filter(({ count }) => count > 0);
   if (route.hasEstimatedTimes) notes.push({ code: "estimatedTimes" });

@@ -38,3 +38,13 @@ export function getFileOverrunSec(fileRange: TimeRange, workoutRange: TimeRange)
     ? overrunSec
     : 0;
 }
+
+/** Returns the non-empty parts of `ranges` that are within `bounds`. */
+export function intersectRanges(ranges: TimeRange[], bounds: TimeRange): TimeRange[] {
+  return ranges
+    .map(({ startMs, endMs }) => ({
+      startMs: Math.max(startMs, bounds.startMs),
+      endMs: Math.min(endMs, bounds.endMs),
+    }))
+    .filter(({ startMs, endMs }) => startMs < endMs);
+}

@@ -5,8 +5,9 @@ import { getRecordCount, hasPosition, type ActivityType, type Track } from "../t
 import { findSpikes } from "../track/spikes";
 import { sortByTime } from "../track/timeOrder";
 import type { Spike } from "../track/types";
-import { computeColumn, countPoints, filterRecords, getSortedTimeRange } from "./records";
+import { computeColumn, filterRecords, getSortedTimeRange } from "./records";
 import type { RepairOptions, RepairSources } from "./types";
+import { measureUntimedPoints, NO_UNTIMED_POINTS, type UntimedPoints } from "./untimedPoints";
 
 export interface PreparedTrack {
   /** Sorted by time; in document order if `timeRange` is null. */
@@ -14,8 +15,7 @@ export interface PreparedTrack {
   /** Null for a planned route: a track with fewer than two distinct times. */
   timeRange: TimeRange | null;
   removedSpikes: Spike[];
-  /** Points that a timed track lost because they have no time of their own. */
-  untimedPointCount: number;
+  untimed: UntimedPoints;
 }
 
 interface Preparation {
@@ -52,7 +52,7 @@ export async function prepareTrack(
   const sorted = await sortByTime(records, task);
   const recordCount = getRecordCount(sorted);
   if (recordCount < 2)
-    return { track: records, timeRange: null, removedSpikes, untimedPointCount: 0 };
+    return { track: records, timeRange: null, removedSpikes, untimed: NO_UNTIMED_POINTS };
 
   const timeMs = await computeColumn(
     recordCount,
@@ -60,8 +60,11 @@ export async function prepareTrack(
     task,
   );
   const track = { ...sorted, timeMs };
-  const untimedPointCount = (await countPoints(records, task)) - (await countPoints(sorted, task));
-  return { track, timeRange: getSortedTimeRange(track), removedSpikes, untimedPointCount };
+  const untimed =
+    recordCount < getRecordCount(records)
+      ? await measureUntimedPoints(records, task)
+      : NO_UNTIMED_POINTS;
+  return { track, timeRange: getSortedTimeRange(track), removedSpikes, untimed };
 }
 
 function hasData(track: Track, index: number): boolean {

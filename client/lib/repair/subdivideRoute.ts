@@ -1,8 +1,7 @@
 import { forEachChunk, type TaskContext } from "../task";
-import { computeStepDistanceM } from "../track/distance";
+import { computeStepDistanceM, wrapLongitude } from "../track/distance";
 import { getRecordCount, type Track } from "../track/model";
 import { selectRecords } from "../track/selection";
-import { wrapLongitude } from "./localPlane";
 import { computeColumn } from "./records";
 
 /** Inserts evenly spaced points into each step within a segment that is longer than `maxStepM`. */

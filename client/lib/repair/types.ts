@@ -81,6 +81,10 @@ export type RepairWarning =
   | { code: "distanceMismatch"; routeDistanceM: number; workoutDistanceM: number }
   | { code: "routeLengthMismatch"; routeDistanceM: number; workoutDistanceM: number }
   | { code: "unfilledGaps"; count: number }
+  /** Runs of points are left out because their times are missing or repeat earlier ones. */
+  | { code: "untimedRoute"; distanceM: number }
+  /** The distance is the file's, and the watch measured this much while the file recorded none. */
+  | { code: "uncoveredDistance"; distanceM: number }
   | { code: "unsupportedData"; items: (SampleType | WorkoutDetail)[] };
 
 /** Something that the repair did, for information. */

@@ -12,6 +12,9 @@ export const JUMP_SPEED_MPS: Record<ActivityType, number> = {
   other: 40,
 };
 
+/** A watch needs up to this long for its first fix, and the athlete to end the workout. */
+export const MAX_UNRECORDED_END_SEC = 60;
+
 const MAX_SPARSE_INTERVAL_SEC = 30;
 const MAX_SPARSE_INTERVAL_RATIO = 5;
 /** Position error, plus the movement until a device resumes after a stop. */
@@ -19,6 +22,10 @@ const STOP_RADIUS_M = 50;
 /** An athlete who pauses the recording may move this far, at a fraction of the median speed. */
 const MAX_PAUSE_DISTANCE_M = 300;
 const MAX_PAUSE_SPEED_RATIO = 0.25;
+/** Beyond this, slow progress is a recording that was resumed elsewhere, whatever the distance. */
+const MAX_SLOW_SIGNAL_LOSS_SEC = 2 * 3600;
+/** At this share of the median speed the athlete did not stop, however short the step is. */
+const MIN_STEADY_SPEED_RATIO = 0.5;
 const GAP_CHUNK_SIZE = 512;
 
 /** Returns the gaps in document order. One step can be both a `timeGap` and a `jump`. */
@@ -103,8 +110,11 @@ export function isSparseInterval(steps: Steps, seconds: number): boolean {
 
 function inferCause(steps: Steps, seconds: number, meters: number): TimeGapCause {
   if (!(seconds > 0)) return "stop";
-  const isSlow = meters < MAX_PAUSE_SPEED_RATIO * steps.medianSpeedMps * seconds;
-  if (isSlow && meters <= MAX_PAUSE_DISTANCE_M) return "stop";
+  const expectedM = steps.medianSpeedMps * seconds;
+  const isSlow = meters < MAX_PAUSE_SPEED_RATIO * expectedM;
+  if (isSlow && (meters <= MAX_PAUSE_DISTANCE_M || seconds > MAX_SLOW_SIGNAL_LOSS_SEC))
+    return "stop";
   if (isSparseInterval(steps, seconds)) return "sparseRecording";
-  return meters <= STOP_RADIUS_M ? "stop" : "signalLoss";
+  if (meters > STOP_RADIUS_M) return "signalLoss";
+  return meters >= MIN_STEADY_SPEED_RATIO * expectedM ? "sparseRecording" : "stop";
 }

@@ -47,7 +47,7 @@ export async function summarizeSteps(
 }
 
 /** The minimum and maximum timestamp; null if `track` has none. */
-export async function findTimeRange(track: Track, task: TaskContext): Promise<TimeRange | null> {
+async function findTimeRange(track: Track, task: TaskContext): Promise<TimeRange | null> {
   let range: TimeRange | null = null;
   await forEachChunk(task, getRecordCount(track), (startIndex, endIndex) => {
     for (let index = startIndex; index < endIndex; index++) {

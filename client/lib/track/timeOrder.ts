@@ -21,22 +21,19 @@ const SEARCH_CHUNK_SIZE = 1024;
  * moved, because moving it would make the route double back.
  */
 export async function sortByTime(track: Track, task: TaskContext): Promise<Track> {
-  const timedIndexes = await sortSegments(
-    track,
-    await findPresentIndexes(track.timeMs, task),
-    task,
-  );
-  const sortedTrack = await selectRecords(
-    track,
-    await findIncreasingTimes(track, timedIndexes, task),
-    task,
-  );
+  const sortedTrack = await selectRecords(track, await findTimeOrder(track, task), task);
   const { timeMs } = sortedTrack;
   await forEachChunk(task, timeMs.length, (startIndex, endIndex) => {
     for (let index = startIndex; index < endIndex; index++)
       timeMs[index] = Math.floor(timeMs[index]);
   });
   return sortedTrack;
+}
+
+/** Returns the indexes of the records that `sortByTime` keeps, in its order. */
+export async function findTimeOrder(track: Track, task: TaskContext): Promise<Uint32Array> {
+  const timedIndexes = await findPresentIndexes(track.timeMs, task);
+  return findIncreasingTimes(track, await sortSegments(track, timedIndexes, task), task);
 }
 
 /** Returns the longest subsequence of `timedIndexes` whose times, in whole ms, strictly increase. */

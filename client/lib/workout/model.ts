@@ -2,7 +2,7 @@ import type { TimeRange } from "../ranges";
 import type { ActivityType, Track } from "../track/model";
 
 /** Each value is the amount accumulated over the sample's interval. */
-export const CUMULATIVE_SAMPLE_TYPES = [
+const CUMULATIVE_SAMPLE_TYPES = [
   "distance", // m
   "energy", // kcal, active
   "basalEnergy", // kcal
@@ -12,7 +12,7 @@ export const CUMULATIVE_SAMPLE_TYPES = [
 ] as const;
 
 /** Each value is a reading. */
-export const DISCRETE_SAMPLE_TYPES = [
+const DISCRETE_SAMPLE_TYPES = [
   "heartRate", // beats per minute
   "power", // W
   "cadence", // revolutions per minute; steps per minute on foot
@@ -85,8 +85,11 @@ export interface WorkoutDraft extends WorkoutAttributes {
   samples: WorkoutSamples;
 }
 
-/** A part of a workout, other than samples, that a store may be unable to write. */
-export type WorkoutDetail = "pauses" | "laps" | "elevationGain" | "timeZone" | "multisportLegs";
+/**
+ * A part of an original that its store cannot copy. "pauses" is a duration shorter than the elapsed
+ * time, with no events that say when the athlete paused.
+ */
+export type WorkoutDetail = "pauses" | "multisportLegs";
 
 /** What a health store can write for one workout on this OS version. */
 export interface StoreCapabilities {

@@ -100,6 +100,25 @@ export async function clipSeries(
   return builder.build();
 }
 
+/** Like `clipSeries`, but a shortened sample keeps only its share of an integer count. */
+export async function clipCounts(
+  series: SampleSeries | undefined,
+  bounds: TimeRange,
+  task: TaskContext,
+): Promise<SampleSeries | undefined> {
+  const builder = createSeriesBuilder(getSampleCount(series));
+  const appendShare: SeriesBuilder["append"] = (startMs, endMs, count) => {
+    const clippedStartMs = Math.max(startMs, bounds.startMs);
+    const clippedEndMs = Math.min(endMs, bounds.endMs);
+    if (clippedStartMs > clippedEndMs) return;
+    const fraction = startMs === endMs ? 1 : (clippedEndMs - clippedStartMs) / (endMs - startMs);
+    const share = Math.round(count * fraction);
+    if (share > 0) builder.append(clippedStartMs, clippedEndMs, share);
+  };
+  await forEachSample(series, appendShare, task);
+  return builder.build();
+}
+
 /** `parts` are in time order. */
 export async function concatSeries(
   parts: (SampleSeries | undefined)[],

@@ -113,6 +113,12 @@ test.each([
   });
 });
 
+test("finds the offset of a short file whose readings equal the watch's", async () => {
+  const sources = createSources(300, { recordCount: 400, ...fileHeartRate });
+  const { offsetSec } = await findAlignment(sources, 0, task);
+  expect(Math.abs(offsetSec - 300)).toBeLessThanOrEqual(2);
+});
+
 test("uses best overlap when repeated intervals match at several offsets", async () => {
   const getWatts = (second: number) => (second % 200 < 60 ? 300 : 120);
   const samples = { power: buildSeries(getWatts, { count: DURATION_SEC, intervalSec: 1 }) };

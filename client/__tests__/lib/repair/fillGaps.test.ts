@@ -147,6 +147,13 @@ describe("from a planned route", () => {
     expect(notes).toContainEqual({ code: "estimatedTimes" });
   });
 
+  test("warns when the filled route is far longer than the workout", async () => {
+    const track = buildTrack({ timeMs: NaN, northM: [0, 900, 900], eastM: [0, 0, 900] });
+    const recording = buildRecording({ route, distanceM: 1500 });
+    const { warnings } = await buildReadyPlan("fillGaps", { track, recording });
+    expect(warnings).toMatchObject([{ code: "routeLengthMismatch", workoutDistanceM: 1500 }]);
+  });
+
   test("tells the way out from the way back", async () => {
     const outAndBack = buildWorkoutTrack({ northM: (index) => 900 - 3 * Math.abs(index - 300) });
     const plan = buildTrack({ timeMs: NaN, northM: [0, 900, 0] });

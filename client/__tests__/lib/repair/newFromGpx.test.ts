@@ -46,6 +46,28 @@ test("does not turn a signal loss into a pause", async () => {
   expect((await buildReadyPlan("newFromGpx", { track })).draft.pauses).toEqual([]);
 });
 
+test("keeps a last point that follows a stop", async () => {
+  const track = buildTrack({ recordCount: 301, elapsedSec });
+  const { after, notes } = await buildReadyPlan("newFromGpx", { track });
+  expect(after.routePointCount).toBe(301);
+  expect(notes).toEqual([]);
+});
+
+test.each([
+  ["has no times", (index: number) => (index < 500 ? index : NaN)],
+  ["repeats earlier times", (index: number) => (index < 300 ? index : index - 101)],
+])("warns about a part of the route that %s", async (_, elapsedSec) => {
+  const { warnings } = await buildReadyPlan("newFromGpx", {
+    track: buildWorkoutTrack({ elapsedSec }),
+  });
+  expect(warnings).toEqual([{ code: "untimedRoute", distanceM: expect.closeTo(300) }]);
+});
+
+test("does not warn about fixes that share a second", async () => {
+  const track = buildWorkoutTrack({ elapsedSec: (index) => Math.floor(index / 5) });
+  expect((await buildReadyPlan("newFromGpx", { track })).warnings).toEqual([]);
+});
+
 test.each([
   ["fileHasNoTimes", buildTrack({ timeMs: NaN })],
   ["fileHasNoTimes", buildTrack({ elapsedSec: 0 })],

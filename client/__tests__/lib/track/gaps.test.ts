@@ -58,6 +58,8 @@ test("a segment boundary is only a segment break", async () => {
 test.each([
   [1200, 120, "stop"],
   [40, 45, "stop"],
+  [36_000, 2000, "stop"],
+  [1200, 600, "signalLoss"],
   [25, 75, "sparseRecording"],
   [60, 180, "signalLoss"],
 ])("a gap of %d s and %d m is a %s", async (seconds, meters, cause) => {
@@ -66,4 +68,9 @@ test.each([
     northM: [0, 3, 6, 9, 9 + meters],
   });
   expect(gaps).toMatchObject([{ kind: "timeGap", cause }]);
+});
+
+test("a short step at the usual slow speed is no stop", async () => {
+  const gaps = await findFor({ elapsedSec: [0, 1, 2, 3, 43], northM: [0, 1, 2, 3, 43] }, "walk");
+  expect(gaps).toMatchObject([{ cause: "sparseRecording" }]);
 });

@@ -1,7 +1,7 @@
 import type { TaskContext } from "../../task";
+import { wrapLongitude } from "../../track/distance";
 import { allocateTrack, type Track } from "../../track/model";
 import type { ActiveClock } from "../../workout/activeClock";
-import { wrapLongitude } from "../localPlane";
 import { computeColumn } from "../records";
 import type { Join } from "./findJoin";
 

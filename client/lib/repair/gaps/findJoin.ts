@@ -2,8 +2,8 @@ import clamp from "lodash/clamp";
 import sortedIndex from "lodash/sortedIndex";
 
 import { forEachChunk, type TaskContext } from "../../task";
+import { computeEastM, computeNorthM, wrapLongitude } from "../../track/distance";
 import type { Track } from "../../track/model";
-import { computeEastM, computeNorthM, wrapLongitude } from "../localPlane";
 
 /** The last fix before a signal loss is often poor; beyond this the file is on another road. */
 const MAX_JOIN_DISTANCE_M = 200;

@@ -1,15 +1,13 @@
 import sortedUniqBy from "lodash/sortedUniqBy";
 
-import type { TimeRange } from "../../ranges";
+import { getDurationSec, type TimeRange } from "../../ranges";
 import type { TaskContext } from "../../task";
-import { findGaps } from "../../track/gaps";
+import { findGaps, MAX_UNRECORDED_END_SEC } from "../../track/gaps";
 import { getRecordCount, type ActivityType, type Track } from "../../track/model";
 import type { ActiveClock } from "../../workout/activeClock";
 
 /** A shorter gap is normal for sparse recording, or for the first fix after a start or pause. */
-const MIN_GAP_MS = 30_000;
-/** A watch may need this long for its first fix, and the athlete to end the workout. */
-const MAX_NORMAL_END_GAP_MS = 60_000;
+const MIN_GAP_SEC = 30;
 
 /** Active time without route points. The time range is in active time. */
 export interface RouteGap extends TimeRange {
@@ -57,7 +55,7 @@ export async function findRouteGaps(
   });
   return [missingStart, innerGaps, missingEnd]
     .flat()
-    .filter((gap) => gap.endMs - gap.startMs > MIN_GAP_MS);
+    .filter((gap) => getDurationSec(gap) > MIN_GAP_SEC);
 }
 
 export async function countSignalLosses(
@@ -71,5 +69,5 @@ export async function countSignalLosses(
 }
 
 function createEndGap(gap: Omit<RouteGap, "isSignalLoss">): RouteGap {
-  return { ...gap, isSignalLoss: gap.endMs - gap.startMs > MAX_NORMAL_END_GAP_MS };
+  return { ...gap, isSignalLoss: getDurationSec(gap) > MAX_UNRECORDED_END_SEC };
 }

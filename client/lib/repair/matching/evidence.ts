@@ -1,10 +1,10 @@
 import type { TimeRange } from "../../ranges";
 import type { TaskContext } from "../../task";
+import { wrapLongitude } from "../../track/distance";
 import type { Track } from "../../track/model";
 import type { WorkoutRecording } from "../../workout/model";
 import { mapSeries } from "../../workout/series";
 import { buildReadings } from "../fileSamples";
-import { wrapLongitude } from "../localPlane";
 import { prepareFile } from "../prepareTrack";
 import { MAX_OFFSET_SEC, type RepairSources } from "../types";
 import type { EvidenceKind } from "./evidenceKinds";

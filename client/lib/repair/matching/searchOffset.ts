@@ -23,8 +23,11 @@ const FITTED_PARAMETER_COUNT = 3;
 const MIN_DISTINCTION = 4;
 /** Unrelated recordings rarely reach this at any offset. */
 const MIN_SIGNIFICANCE = 15;
-/** Less is needed to confirm the clocks, since few offsets can do so by chance. */
-const MIN_UNSHIFTED_SIGNIFICANCE = 9;
+/** Less is needed for a match that keeps the clocks, or whose levels agree as well as its changes. */
+const MIN_CORROBORATED_SIGNIFICANCE = 8;
+const MAX_CORROBORATING_RESIDUAL = 0.15;
+/** Large clock errors are rare, so each such span of offset needs one more unit of significance. */
+const OFFSET_SEC_PER_SIGNIFICANCE = 300;
 /** No sensor is exact, so smaller residuals do not tell offsets apart. */
 const RESIDUAL_FLOOR = 1e-4;
 
@@ -59,14 +62,22 @@ export async function searchOffset(
 
   const significance = computeSignificance(best);
   const precise = await refineOffset(measurePreciseFit, best.offsetSec, task);
+  if (precise.residual > maxResidual) return null;
+  // Repeated intervals or laps can match equally well at several offsets.
+  const isUnique = rivals.every((rival) => isDistinctlyBetter(best, rival));
   if (Math.abs(precise.offsetSec) <= sensorDelaySec) {
-    return significance >= MIN_UNSHIFTED_SIGNIFICANCE ? 0 : null;
+    return significance >= (isUnique ? MIN_CORROBORATED_SIGNIFICANCE : MIN_SIGNIFICANCE) ? 0 : null;
   }
-  if (significance < MIN_SIGNIFICANCE) return null;
+  if (significance < getMinSignificance(precise)) return null;
   if (!beatsUnshifted(best, measureRobustFit) && !beatsUnshifted(precise, measurePreciseFit))
     return 0;
-  // Repeated intervals or laps can match equally well at several offsets.
-  return rivals.every((rival) => isDistinctlyBetter(best, rival)) ? precise.offsetSec : null;
+  return isUnique ? precise.offsetSec : null;
+}
+
+function getMinSignificance({ residual, offsetSec }: Candidate): number {
+  const isCorroborated = residual <= MAX_CORROBORATING_RESIDUAL;
+  const baseSignificance = isCorroborated ? MIN_CORROBORATED_SIGNIFICANCE : MIN_SIGNIFICANCE;
+  return baseSignificance + Math.abs(offsetSec) / OFFSET_SEC_PER_SIGNIFICANCE;
 }
 
 async function measureOffsets(

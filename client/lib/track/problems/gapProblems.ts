@@ -1,13 +1,11 @@
 import sortedIndex from "lodash/sortedIndex";
 
 import { forEachChunk, type TaskContext } from "../../task";
-import { isSparseInterval } from "../gaps";
+import { isSparseInterval, MAX_UNRECORDED_END_SEC } from "../gaps";
 import { MIN_DISPLACEMENT_M } from "../spikes/edges";
 import type { Gap, Problem } from "../types";
 import { createProblem, getUnpausedSec, type ProblemContext } from "./context";
 
-/** A watch needs up to this long for its first fix, and the athlete to end the workout. */
-const MAX_UNRECORDED_END_SEC = 60;
 const GAP_CHUNK_SIZE = 256;
 
 /** Returns the signal losses and jumps among the `gaps` of the despiked track. */

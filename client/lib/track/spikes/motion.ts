@@ -1,4 +1,4 @@
-import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "../distance";
+import { computeEastM, computeNorthM } from "../distance";
 import { getQuantile } from "../quantile";
 import type { Steps } from "../steps";
 
@@ -68,11 +68,10 @@ function getStepVector({ track, recordIndexes }: Steps, index: number): Vector {
   const { latitude, longitude } = track;
   const fromIndex = recordIndexes[index - 1];
   const toIndex = recordIndexes[index];
-  const eastDegrees = ((longitude[toIndex] - longitude[fromIndex] + 540) % 360) - 180;
   const middleLatitude = (latitude[fromIndex] + latitude[toIndex]) / 2;
   return {
-    eastM: eastDegrees * METERS_PER_DEGREE * Math.cos(middleLatitude * RADIANS_PER_DEGREE),
-    northM: (latitude[toIndex] - latitude[fromIndex]) * METERS_PER_DEGREE,
+    eastM: computeEastM(longitude[toIndex], longitude[fromIndex], middleLatitude),
+    northM: computeNorthM(latitude[toIndex], latitude[fromIndex]),
   };
 }
 
