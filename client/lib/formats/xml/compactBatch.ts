@@ -1,4 +1,4 @@
-/** Starts the name of an attribute that stands for a leaf element. No XML namespace name does. */
+/** Starts the name of an attribute that stands for a leaf element. No qualified name starts with it. */
 export const FOLDED_LEAF_PREFIX = ":";
 
 /** Wrappers and values that producers repeat in every record and that no reader uses. */

@@ -4,7 +4,7 @@ import { XMLParser, type MatcherView } from "fast-xml-parser";
 import { ImportError } from "../types";
 import { compactBatch, FOLDED_LEAF_PREFIX } from "./compactBatch";
 
-export const MAX_NESTING_DEPTH = 64;
+const MAX_NESTING_DEPTH = 64;
 const MAX_TEXT_LENGTH = 4096;
 const MAX_CACHED_NAME_COUNT = 256;
 
