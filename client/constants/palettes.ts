@@ -56,9 +56,9 @@ export const DARK_PALETTE: Palette = {
   accent: "#FF7033",
   textOnAccent: "#1C0C04",
   fileSource: "#43C6B2",
-  workoutSource: "#F27BA6",
+  workoutSource: "#F484AC",
   warning: "#F2BE3C",
-  danger: "#FF7468",
+  danger: "#FF7F74",
   success: "#5CCB8A",
 };
 
@@ -84,7 +84,7 @@ export const LIGHT_PALETTE: Palette = {
   fileSource: "#0A7365",
   workoutSource: "#B92C66",
   warning: "#8A5A00",
-  danger: "#BE2E22",
+  danger: "#B4291E",
   success: "#1B7343",
 };
 

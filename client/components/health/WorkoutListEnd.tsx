@@ -10,8 +10,9 @@ import { ScreenSkeleton } from "../feedback/ScreenSkeleton";
 import { StateMessage } from "../feedback/StateMessage";
 import { useHealthAccess, useOpenHealthScreen } from "@/hooks/healthQueries";
 import type { WorkoutPages } from "@/hooks/useWorkoutPages";
-import { getErrorMessage } from "@/locales/errorMessages";
 import type { RouteFilter } from "@/services/workouts/listFilteredWorkouts";
+
+import { WorkoutListError } from "./WorkoutListError";
 
 interface WorkoutListEndProps {
   pages: UseInfiniteQueryResult<WorkoutPages>;
@@ -32,17 +33,8 @@ export function WorkoutListEnd({ pages, filter }: WorkoutListEndProps): ReactEle
       <ScreenSkeleton rowCount={5} />
     );
   }
-  if (error) {
-    const retry = pages.isFetchNextPageError ? pages.fetchNextPage : pages.refetch;
-    return (
-      <Notice
-        tone="danger"
-        title={t("workouts.errorTitle")}
-        message={getErrorMessage(error)}
-        action={{ label: t("common.tryAgain"), onPress: retry }}
-      />
-    );
-  }
+  if (pages.isFetchNextPageError)
+    return <WorkoutListError error={error} onRetry={pages.fetchNextPage} />;
 
   const nextPageButton = pages.hasNextPage && (
     <Button

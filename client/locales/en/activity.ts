@@ -56,9 +56,8 @@ export const dataTypes = {
   strideLength: "stride length",
   verticalOscillation: "vertical oscillation",
   groundContactTime: "ground contact time",
-  pauses: "pauses",
-  laps: "laps",
+  pauses: "paused time (duration and pace will change)",
   elevationGain: "elevation gain",
-  timeZone: "time zone",
+
   multisportLegs: "multisport legs",
 } as const;

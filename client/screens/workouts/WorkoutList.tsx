@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { PillGroup } from "@/components/controls/PillGroup";
 import { WorkoutListEnd } from "@/components/health/WorkoutListEnd";
+import { WorkoutListError } from "@/components/health/WorkoutListError";
 import { WorkoutRow } from "@/components/rows/WorkoutRow";
 import { ListScreen } from "@/components/surface/ListScreen";
 import { useFormatter } from "@/hooks/useFormatter";
@@ -21,7 +22,7 @@ export function WorkoutList(): ReactElement {
   const [{ firstWeekday }] = useCalendars();
   const [filter, setFilter] = useState<RouteFilter>("all");
   const pages = useWorkoutPages(filter);
-  const refreshing = useMutation({ mutationFn: () => pages.refetch({ throwOnError: true }) });
+  const refreshing = useMutation({ mutationFn: () => pages.refetch() });
 
   const groups = groupWorkouts(pages.data?.items ?? [], firstWeekday ?? Weekday.MONDAY, formatter);
   const sections = groups.map(({ title, items }) => ({
@@ -47,12 +48,18 @@ export function WorkoutList(): ReactElement {
   return (
     <ListScreen
       before={
-        <PillGroup
-          label={t("workouts.filter")}
-          options={ROUTE_FILTERS.map((value) => ({ value, label: t(`workouts.filters.${value}`) }))}
-          value={filter}
-          onChange={setFilter}
-        />
+        <>
+          <PillGroup
+            label={t("workouts.filter")}
+            options={ROUTE_FILTERS.map((value) => ({
+              value,
+              label: t(`workouts.filters.${value}`),
+            }))}
+            value={filter}
+            onChange={setFilter}
+          />
+          {pages.isRefetchError && <WorkoutListError error={pages.error} onRetry={pages.refetch} />}
+        </>
       }
       sections={sections}
       after={<WorkoutListEnd pages={pages} filter={filter} />}

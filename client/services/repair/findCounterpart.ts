@@ -1,5 +1,7 @@
 import { rankByTimeMatch, type TimeMatch } from "@/lib/repair/timeMatch";
-import type { TimeRange } from "@/lib/ranges";
+import { findTimeZoneShift } from "@/lib/repair/timeZoneShift";
+import { getDurationSec, type TimeRange } from "@/lib/ranges";
+import type { Workout } from "@/lib/workout/model";
 
 import type { StoredFile } from "../files/model";
 import { getFile, listFiles } from "../files/readFiles";
@@ -9,6 +11,9 @@ import { listWorkoutsAround } from "../workouts/listWorkouts";
 import type { WorkoutListItem } from "../workouts/model";
 import { getWorkout } from "../workouts/readWorkout";
 import type { RepairJobSetup } from "./model";
+
+/** Two recordings of one activity differ in duration by at most this fraction. */
+const MAX_DURATION_DEVIATION = 0.15;
 
 export type SourceIds = Pick<RepairJobSetup, "fileId" | "targetWorkoutUuid">;
 
@@ -30,23 +35,48 @@ export async function addCounterpart(
   { fileId, targetWorkoutUuid }: SourceIds,
 ): Promise<SourceIds> {
   if (fileId !== null && targetWorkoutUuid === null) {
-    return { fileId, targetWorkoutUuid: await findMatchingWorkoutUuid(services, fileId) };
+    const workout = await findMatchingWorkout(services, await getFile(services, fileId));
+    return { fileId, targetWorkoutUuid: workout?.uuid ?? null };
   }
   if (fileId === null && targetWorkoutUuid !== null) {
-    const [best] = rankFiles(
-      await listFiles(services),
-      await getWorkout(services, targetWorkoutUuid),
-    );
-    return { fileId: best?.isMatch ? best.candidate.id : null, targetWorkoutUuid };
+    const file = await findMatchingFile(services, await getWorkout(services, targetWorkoutUuid));
+    return { fileId: file?.id ?? null, targetWorkoutUuid };
   }
   return { fileId, targetWorkoutUuid };
 }
 
+async function findMatchingFile(
+  services: Services,
+  workout: Workout,
+): Promise<StoredFile | undefined> {
+  const ranked = rankFiles(await listFiles(services), workout);
+  return ranked.find(({ candidate, isMatch }) => isMatch || isShiftedCopy(candidate, workout))
+    ?.candidate;
+}
+
 /** Prefers a device's own recording to a replacement of it. */
-async function findMatchingWorkoutUuid(services: Services, fileId: string): Promise<string | null> {
-  const { timeRange } = (await getFile(services, fileId)).summary;
-  if (!timeRange || !canReadWorkouts(await services.healthStore.getAccess())) return null;
-  const matches = (await rankNearbyWorkouts(services, timeRange)).filter(({ isMatch }) => isMatch);
-  const best = matches.find(({ candidate }) => !candidate.isWrittenByApp) ?? matches[0];
-  return best?.candidate.workout.uuid ?? null;
+async function findMatchingWorkout(
+  services: Services,
+  file: StoredFile,
+): Promise<Workout | undefined> {
+  const { timeRange } = file.summary;
+  if (!timeRange || !canReadWorkouts(await services.healthStore.getAccess())) return undefined;
+  const matches = (await rankNearbyWorkouts(services, timeRange)).filter(
+    ({ candidate, isMatch }) => isMatch || isShiftedCopy(file, candidate.workout),
+  );
+  return (matches.find(({ candidate }) => !candidate.isWrittenByApp) ?? matches[0])?.candidate
+    .workout;
+}
+
+/** Whether `file` looks like `workout` saved with a wrong time zone. */
+function isShiftedCopy(
+  { activityType, summary: { timeRange } }: StoredFile,
+  workout: Workout,
+): boolean {
+  if (!timeRange || activityType !== workout.activityType) return false;
+  const durationRatio = getDurationSec(timeRange) / getDurationSec(workout);
+  return (
+    Math.abs(durationRatio - 1) <= MAX_DURATION_DEVIATION &&
+    findTimeZoneShift(timeRange, workout) !== null
+  );
 }
