@@ -5,8 +5,8 @@ import { expect, test as baseTest, type Page } from "@playwright/test";
 import { AppDriver } from "../support/appDriver";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
-/** Longer than the app's longest entrance animation. */
-const ANIMATION_TIMEOUT_MS = 450;
+/** Covers what renders without a loading indicator, such as thumbnails and charts. */
+const RENDER_DELAY_MS = 400;
 const MAX_SCROLL_COUNT = 3;
 /** Narrower phones have no camera cutout or home indicator. */
 const MIN_WIDTH_WITH_INSETS = 375;
@@ -34,7 +34,7 @@ class ScreenshotDriver extends AppDriver {
     super(page);
   }
 
-  /** Defaults to the sample data, after onboarding and with health access. */
+  /** Defaults to the sample data, after onboarding and with health access. "" omits a default. */
   override launch(parameters: Record<string, string> = {}): Promise<void> {
     const insets = this.page.viewportSize()!.width >= MIN_WIDTH_WITH_INSETS ? "phone" : "auto";
     const defaults = { data: "samples", onboarded: "1", access: "granted", insets };
@@ -44,22 +44,30 @@ class ScreenshotDriver extends AppDriver {
 
   /** Captures a state without waiting for its work to end. */
   async capturePending(name: string): Promise<void> {
-    await this.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-    await this.page.screenshot({ path: path.join(this.outputDirectory, `${name}.png`) });
+    await this.page.waitForTimeout(RENDER_DELAY_MS);
+    await this.saveScreenshot(name);
   }
 
   async capture(name: string): Promise<void> {
-    await expect(this.getByRole("progressbar")).toHaveCount(0);
-    await expect(this.page.locator("[aria-busy=true]:visible")).toHaveCount(0);
-    await this.capturePending(name);
+    const indicators = this.page.locator("[role=progressbar]:visible, [aria-busy=true]:visible");
+    // One loading state can follow another, so the screen must be idle before and after the delay.
+    do {
+      await expect(indicators).toHaveCount(0);
+      await this.page.waitForTimeout(RENDER_DELAY_MS);
+    } while ((await indicators.count()) > 0);
+    await this.saveScreenshot(name);
   }
 
   /** Also captures the content below the first viewport, as `name_2`, `name_3` and so on. */
   async captureScrolling(name: string): Promise<void> {
     await this.capture(name);
     for (let count = 1; count <= MAX_SCROLL_COUNT && (await scrollDown(this.page)); count++) {
-      await this.capturePending(`${name}_${count + 1}`);
+      await this.capture(`${name}_${count + 1}`);
     }
+  }
+
+  private async saveScreenshot(name: string): Promise<void> {
+    await this.page.screenshot({ path: path.join(this.outputDirectory, `${name}.png`) });
   }
 }
 

@@ -33,3 +33,10 @@ test("no health store", async ({ app }) => {
   await app.openTab("Workouts");
   await app.capture("07-workouts-no-store");
 });
+
+test("failed launch", async ({ app, page }) => {
+  await page.route("**/*.wasm", (route) => route.abort());
+  await app.launch(FIRST_LAUNCH);
+  await app.waitForText("Routemend hit a problem");
+  await app.capture("08-fatal-error");
+});

@@ -14,7 +14,7 @@ export default defineConfig({
   projects: VIEWPORTS.flatMap((viewport) =>
     COLOR_SCHEMES.map((colorScheme) => ({
       name: `${viewport.width}x${viewport.height}-${colorScheme}`,
-      use: { viewport, colorScheme },
+      use: { viewport, colorScheme, contextOptions: { reducedMotion: "reduce" } },
     })),
   ),
 });

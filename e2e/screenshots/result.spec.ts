@@ -38,6 +38,7 @@ test("failed writes", async ({ app }) => {
   await app.captureScrolling("68-result-write-denied");
   await app.setStoreBehavior("denyPartial");
   await app.pressButton("Retry");
+  await app.waitForText(/Turn on: route, heart rate/);
   await app.capture("68-result-partly-denied");
   await app.setStoreBehavior("throwOnWrite");
   await app.pressButton("Retry");
