@@ -60,6 +60,11 @@ export async function importSources(
   await pressButtons("Import");
 }
 
+export async function launchOnTab(tabName: string, services: TestServices): Promise<void> {
+  await launchApp(services);
+  await pressButtons(tabName);
+}
+
 /** Launches the app and opens Preview for the most recent draft. */
 export async function launchDraftPreview(services: TestServices): Promise<void> {
   await launchApp(services);

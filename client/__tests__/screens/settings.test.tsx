@@ -2,31 +2,27 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { DARK_PALETTE } from "@/constants/palettes";
 import { listFiles } from "@/services/files/readFiles";
-import { createFileSource, type TestServices } from "@test/createTestServices";
+import { createFileSource } from "@test/createTestServices";
 import { buildGpxFile, buildRecords } from "@test/fileBuilders";
-import { createOnboardedInstall, launchApp } from "@test/launchApp";
+import { createOnboardedInstall } from "@test/launchApp";
 import { buildDropoutTrack } from "@test/screenFixtures";
 import { addWorkout, importTrack } from "@test/serviceFixtures";
 import {
   expectLabel,
   expectText,
   importSources,
+  launchOnTab,
   pressButtons,
   returnToForeground,
   selectOption,
 } from "@test/userActions";
 import { buildWorkoutTrack } from "@test/workoutBuilders";
 
-async function openSettings(services: TestServices): Promise<void> {
-  await launchApp(services);
-  await pressButtons("Settings");
-}
-
 test("Miles applies to files, workouts and repairs", async () => {
   const services = await createOnboardedInstall();
   await addWorkout(services, { track: buildDropoutTrack() });
   await importTrack(services, buildWorkoutTrack());
-  await openSettings(services);
+  await launchOnTab("Settings", services);
   await selectOption("Miles");
   await pressButtons("Files");
   await expectText("1.12 mi · 601 points");
@@ -39,16 +35,16 @@ test("Miles applies to files, workouts and repairs", async () => {
 
 test("a preference survives a relaunch", async () => {
   const services = await createOnboardedInstall();
-  await openSettings(services);
+  await launchOnTab("Settings", services);
   await selectOption("Miles");
   screen.unmount();
-  await openSettings(services);
+  await launchOnTab("Settings", services);
   expect(await screen.findByRole("radio", { name: "Miles" })).toBeChecked();
 });
 
 test("a preference that cannot be saved is reported and not applied", async () => {
   const services = await createOnboardedInstall();
-  await openSettings(services);
+  await launchOnTab("Settings", services);
   jest.spyOn(services.platform.keyValueStore, "setItem").mockRejectedValue(new Error("EIO"));
   await selectOption("Miles");
   await expectText(/couldn’t use this phone’s storage/);
@@ -57,7 +53,7 @@ test("a preference that cannot be saved is reported and not applied", async () =
 
 test("the default activity applies to a file that names none", async () => {
   const services = await createOnboardedInstall();
-  await openSettings(services);
+  await launchOnTab("Settings", services);
   await selectOption("Walk");
   await pressButtons("Files");
   await importSources(services, createFileSource("plain.gpx", buildGpxFile([buildRecords(10)])));
@@ -65,7 +61,7 @@ test("the default activity applies to a file that names none", async () => {
 });
 
 test("Dark overrides the system's appearance", async () => {
-  await openSettings(await createOnboardedInstall());
+  await launchOnTab("Settings", await createOnboardedInstall());
   await selectOption("Dark");
   await waitFor(() =>
     expect(screen.getByText("Units")).toHaveStyle({ color: DARK_PALETTE.textPrimary }),
@@ -74,7 +70,7 @@ test("Dark overrides the system's appearance", async () => {
 
 test("the access status is refreshed on return to the foreground", async () => {
   const services = await createOnboardedInstall();
-  await openSettings(services);
+  await launchOnTab("Settings", services);
   await expectText(/Writing: allowed/);
   await services.healthStore.setPermissions({ write: "denied" });
   await returnToForeground();
@@ -83,7 +79,7 @@ test("the access status is refreshed on return to the foreground", async () => {
 
 test("the access row opens the system's settings", async () => {
   const openSystemScreen = jest.fn(async () => {});
-  await openSettings(await createOnboardedInstall({ openSystemScreen }));
+  await launchOnTab("Settings", await createOnboardedInstall({ openSystemScreen }));
   await pressButtons(/Writing: allowed/);
   expect(openSystemScreen).toHaveBeenCalledWith("accessSettings");
 });
@@ -91,7 +87,7 @@ test("the access row opens the system's settings", async () => {
 test("cancelling Delete all local data keeps the files", async () => {
   const services = await createOnboardedInstall();
   await importTrack(services);
-  await openSettings(services);
+  await launchOnTab("Settings", services);
   await pressButtons("Delete all local data", "Cancel");
   expect(await listFiles(services)).toHaveLength(1);
 });

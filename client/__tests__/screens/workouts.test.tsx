@@ -2,23 +2,19 @@ import { unzipSync } from "fflate";
 
 import { writeRepairJob } from "@/services/repair/writeRepairJob";
 import { type TestServices } from "@test/createTestServices";
-import { createOnboardedInstall, launchApp } from "@test/launchApp";
+import { createOnboardedInstall } from "@test/launchApp";
 import { addPastWorkout, buildDropoutTrack, readSharedTrack } from "@test/screenFixtures";
 import { addWorkout, createPreviewedJob } from "@test/serviceFixtures";
 import {
   expectLabel,
   expectNoText,
   expectText,
+  launchOnTab,
   pressButtons,
   returnToForeground,
   selectOption,
 } from "@test/userActions";
 import { buildRecording } from "@test/workoutBuilders";
-
-async function openWorkouts(services: TestServices): Promise<void> {
-  await launchApp(services);
-  await pressButtons("Workouts");
-}
 
 /** One workout a page, newest first: Alpha and Charlie have a route and Bravo has none. */
 async function createPagedInstall(): Promise<TestServices> {
@@ -31,7 +27,7 @@ async function createPagedInstall(): Promise<TestServices> {
 
 describe("list", () => {
   test("Show more appends the next page", async () => {
-    await openWorkouts(await createPagedInstall());
+    await launchOnTab("Workouts", await createPagedInstall());
     await expectText(/Alpha/);
     await expectNoText(/Bravo/);
     await pressButtons("Show more");
@@ -40,14 +36,14 @@ describe("list", () => {
   });
 
   test("the No route filter finds a match beyond the first page", async () => {
-    await openWorkouts(await createPagedInstall());
+    await launchOnTab("Workouts", await createPagedInstall());
     await selectOption("No route");
     await expectText(/Bravo/);
     await expectNoText(/Alpha/);
   });
 
   test("the Has route filter skips a page without a match", async () => {
-    await openWorkouts(await createPagedInstall());
+    await launchOnTab("Workouts", await createPagedInstall());
     await selectOption("Has route");
     await pressButtons("Show more");
     await expectText(/Charlie/);
@@ -58,7 +54,7 @@ describe("list", () => {
     const services = await createOnboardedInstall();
     await addPastWorkout(services, "Recent", { daysAgo: 88 });
     await addPastWorkout(services, "Old", { daysAgo: 91 });
-    await openWorkouts(services);
+    await launchOnTab("Workouts", services);
     await expectText(/· Recent$/);
     await expectNoText(/· Old$/);
     await pressButtons("Show older");
@@ -69,7 +65,7 @@ describe("list", () => {
     const services = await createOnboardedInstall();
     await addPastWorkout(services, "Alpha", { hasRoute: true });
     await addPastWorkout(services, "Bravo", { daysAgo: 1 });
-    await openWorkouts(services);
+    await launchOnTab("Workouts", services);
     await expectLabel(/Alpha.*\. Route$/);
     await expectLabel(/Bravo.*\. No route$/);
   });
@@ -77,14 +73,14 @@ describe("list", () => {
   test("badges mark a replacement and its original", async () => {
     const services = await createOnboardedInstall();
     await writeRepairJob(services, (await createPreviewedJob(services)).id);
-    await openWorkouts(services);
+    await launchOnTab("Workouts", services);
     await expectLabel(/Routemend.*Repaired$/);
     await expectLabel(/Apple Watch.*Replaced$/);
   });
 
   test("a workout recorded while the app was in the background appears on return", async () => {
     const services = await createOnboardedInstall();
-    await openWorkouts(services);
+    await launchOnTab("Workouts", services);
     await expectText("No workouts found in this period");
     await addPastWorkout(services, "Alpha");
     await returnToForeground();
@@ -93,7 +89,7 @@ describe("list", () => {
 
   test("an empty list leads to the permission settings", async () => {
     const openSystemScreen = jest.fn(async () => {});
-    await openWorkouts(await createOnboardedInstall({ openSystemScreen }));
+    await launchOnTab("Workouts", await createOnboardedInstall({ openSystemScreen }));
     await pressButtons("Check permissions");
     expect(openSystemScreen).toHaveBeenCalledWith("accessSettings");
   });
@@ -101,7 +97,7 @@ describe("list", () => {
   test("a failing store is explained and can be tried again", async () => {
     const services = await createPagedInstall();
     services.healthStore.setBehavior("throw");
-    await openWorkouts(services);
+    await launchOnTab("Workouts", services);
     await expectText(/^Apple Health didn’t respond as expected/);
     services.healthStore.setBehavior("normal");
     await pressButtons("Try again");
@@ -110,7 +106,7 @@ describe("list", () => {
 
   test("Export routes shares one archive with a file for each route", async () => {
     const services = await createPagedInstall();
-    await openWorkouts(services);
+    await launchOnTab("Workouts", services);
     await pressButtons("Export routes", "Export");
     await expectText("2 routes exported");
     expect(Object.keys(unzipSync(services.fileAccess.sharedFiles[0].bytes))).toHaveLength(2);
@@ -121,7 +117,7 @@ describe("detail", () => {
   test("shows the heart rate chart, the energy and the gaps", async () => {
     const services = await createOnboardedInstall();
     await services.healthStore.addRecording(buildRecording({ route: buildDropoutTrack() }));
-    await openWorkouts(services);
+    await launchOnTab("Workouts", services);
     await pressButtons(/Watch/);
     await expectLabel(/^Heart rate chart/);
     await expectLabel("Energy: 120 kcal");
@@ -131,7 +127,7 @@ describe("detail", () => {
   test("exports the route with heart rate joined to its points", async () => {
     const services = await createOnboardedInstall();
     await addWorkout(services);
-    await openWorkouts(services);
+    await launchOnTab("Workouts", services);
     await pressButtons(/Apple Watch/, "Export route as GPX", "Export");
     expect((await readSharedTrack(services)).heartRate).toEqual(new Float64Array(100).fill(140));
   });
@@ -139,7 +135,7 @@ describe("detail", () => {
   test("says that a workout was deleted from the store", async () => {
     const services = await createOnboardedInstall();
     await addWorkout(services);
-    await openWorkouts(services);
+    await launchOnTab("Workouts", services);
     await expectText("Route");
     await services.healthStore.removeWorkout("original");
     await pressButtons(/Apple Watch/);
@@ -155,7 +151,7 @@ describe("Health Connect", () => {
       showPrompt: async () => isAllowed,
     });
     await addWorkout(services);
-    await openWorkouts(services);
+    await launchOnTab("Workouts", services);
     // The badge of a route that needs consent is not "No route".
     await pressButtons(/\. Route$/);
   }
@@ -175,12 +171,13 @@ describe("Health Connect", () => {
   test("denied access names Health Connect's settings", async () => {
     const services = await createOnboardedInstall({ name: "healthConnect" });
     services.healthStore.setBehavior("denyRead");
-    await openWorkouts(services);
+    await launchOnTab("Workouts", services);
     await expectText(/In Health Connect, open App permissions/);
   });
 
   test("a missing installation is offered", async () => {
-    await openWorkouts(
+    await launchOnTab(
+      "Workouts",
       await createOnboardedInstall({ name: "healthConnect", availability: "installRequired" }),
     );
     await expectText("Get Health Connect");
