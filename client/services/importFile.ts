@@ -1,7 +1,8 @@
 import noop from "lodash/noop";
 import { CancellationError } from "@/lib/errors";
+import { assertFileSize } from "@/lib/formats/bytes";
 import { readActivityFile } from "@/lib/formats/readActivityFile";
-import { ImportError, MAX_FILE_SIZE_BYTES } from "@/lib/formats/types";
+import { ImportError } from "@/lib/formats/types";
 import { createSubtask, type TaskContext, type TaskOptions } from "@/lib/task";
 import { getRecordCount } from "@/lib/track/model";
 import { NO_EDITS } from "@/lib/track/types";
@@ -47,10 +48,7 @@ export async function importFile(
 }
 
 async function readSource(source: FileSource): Promise<Uint8Array> {
-  if (source.sizeBytes > MAX_FILE_SIZE_BYTES) {
-    const message = `sizeBytes ${source.sizeBytes} exceeds the limit of ${MAX_FILE_SIZE_BYTES}.`;
-    throw new ImportError("fileTooLarge", message);
-  }
+  assertFileSize(source.sizeBytes);
   try {
     return await source.readBytes();
   } catch (cause) {

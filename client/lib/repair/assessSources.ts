@@ -97,8 +97,9 @@ function recommendMode(
   { file, workoutMetrics }: SourceContents,
   defects: RouteDefects,
 ): RepairMode {
-  if (!workoutMetrics) return file ? "newFromGpx" : "merge";
-  if (!file && defects.hasSpikes) return "removeSpikes";
+  if (!workoutMetrics && file) return file.hasTimes ? "newFromGpx" : "replaceRoute";
+  if (!workoutMetrics) return "merge";
+  if (!file && defects.hasSpikes && !defects.hasSignalLoss) return "removeSpikes";
   if (file && !file.metrics.route) return "merge";
   if (defects.hasSignalLoss) return "fillGaps";
   if (file && !file.hasTimes) return "replaceRoute";

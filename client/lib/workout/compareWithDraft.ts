@@ -10,6 +10,8 @@ const TIME_TOLERANCE_MS = 1;
 const COORDINATE_TOLERANCE_DEGREES = 1e-7;
 /** Covers unit conversion and single-precision storage. */
 const RELATIVE_TOLERANCE = 1e-6;
+/** HealthKit computes its own totals, and may prorate a sample that touches a pause. */
+const STORE_TOTAL_TOLERANCE = 0.01;
 /** Health Connect stores these as integers. */
 const INTEGER_SAMPLE_TYPES: readonly SampleType[] = ["heartRate", "steps"];
 
@@ -24,8 +26,8 @@ export async function compareWithDraft(
     compareTimeRanges("bounds", [draft], [workout]),
     compareTimeRanges("pauses", draft.pauses, workout.pauses),
     compareTimeRanges("laps", draft.laps, workout.laps),
-    compareTotals("distanceM", draft.distanceM ?? 0, workout.distanceM ?? 0),
-    compareTotals("energyKcal", draft.energyKcal ?? 0, workout.energyKcal ?? 0),
+    compareStoreTotals("distanceM", draft.distanceM ?? 0, workout.distanceM ?? 0),
+    compareStoreTotals("energyKcal", draft.energyKcal ?? 0, workout.energyKcal ?? 0),
     await compareRoutes(draft.route, route, task),
   ];
   for (const type of SAMPLE_TYPES) {
@@ -51,6 +53,10 @@ function compareTotals(
   const isEqual =
     Math.abs(actual - expected) <= Math.abs(expected) * RELATIVE_TOLERANCE + roundingError;
   return isEqual ? null : describeDifference(name, expected, actual);
+}
+
+function compareStoreTotals(name: string, expected: number, actual: number): string | null {
+  return compareTotals(name, expected, actual, expected * STORE_TOTAL_TOLERANCE);
 }
 
 function isSameTime(expectedMs: number, actualMs: number): boolean {

@@ -13,6 +13,9 @@ const withDropout = buildRecording({
 const withSpike = buildRecording({
   route: displacePoints(intact, { startIndex: 9, endIndex: 10 }, 800),
 });
+const withDropoutAndSpike = buildRecording({
+  route: displacePoints(withDropout.route!, { startIndex: 9, endIndex: 10 }, 800),
+});
 const withIntactRoute = buildRecording({ route: intact });
 
 function assess(track: Track | null, recording: WorkoutRecording | null) {
@@ -24,10 +27,12 @@ test.each([
   ["merge", "a file that adds power", buildWorkoutTrack({ power: 200 }), withIntactRoute],
   ["fillGaps", "a dropout and a file", intact, withDropout],
   ["fillGaps", "a dropout and a planned route", plan, withDropout],
+  ["fillGaps", "a dropout, a spike and no file", null, withDropoutAndSpike],
   ["removeSpikes", "a spike and no file", null, withSpike],
   ["replaceRoute", "a spike and a file", intact, withSpike],
   ["replaceRoute", "a planned route and no route", plan, buildRecording()],
   ["newFromGpx", "no workout", intact, null],
+  ["replaceRoute", "a planned route and no workout", plan, null],
 ])("recommends %s for %s", async (mode, _, track, recording) => {
   expect((await assess(track, recording)).recommendedMode).toBe(mode);
 });

@@ -54,17 +54,21 @@ export async function createAlignmentPair(
   };
 }
 
-/** Returns one value a second over each source's window, or null if a source lacks its metric. */
+/**
+ * Returns one value a second over each source's window, or null if a source lacks its metric. Power
+ * that is compared with heart rate is given the heart's lag.
+ */
 export async function readSignals(
   { track, recording, fileWindow, workoutWindow }: AlignmentPair,
-  { fileMetric, workoutMetric }: EvidenceKind,
+  { evidence, fileMetric, workoutMetric }: EvidenceKind,
   task: TaskContext,
 ): Promise<{ file: Float64Array; workout: Float64Array } | null> {
   const workoutSeries = await readWorkoutSeries(recording, workoutMetric, task);
   const fileSeries = workoutSeries && (await readTrackSeries(track, fileMetric, task));
   if (!workoutSeries || !fileSeries) return null;
+  const file = await resampleToSeconds(fileSeries, fileWindow, task);
   return {
-    file: await resampleToSeconds(fileSeries, fileWindow, task),
+    file: evidence === "powerAgainstHeartRate" ? await modelHeartRateResponse(file, task) : file,
     workout: await resampleToSeconds(workoutSeries, workoutWindow, task),
   };
 }
@@ -78,16 +82,16 @@ export async function createFitMeasures(
   if (kind.evidence === "position") return createRouteFitMeasures(pair, task);
   const signals = await readSignals(pair, kind, task);
   if (!signals) return null;
-  const isModeled = kind.evidence === "powerAgainstHeartRate";
-  const fileSignal = isModeled ? await modelHeartRateResponse(signals.file, task) : signals.file;
+
   const measureRobustFit = createCorrelationFit(
-    await extractChanges(fileSignal, task),
+    await extractChanges(signals.file, task),
     await extractChanges(signals.workout, task),
   );
   // Heart rate drifts against power, so only their changes are comparable.
-  const measurePreciseFit = isModeled
-    ? measureRobustFit
-    : createCorrelationFit(signals.file, signals.workout);
+  const measurePreciseFit =
+    kind.evidence === "powerAgainstHeartRate"
+      ? measureRobustFit
+      : createCorrelationFit(signals.file, signals.workout);
   return { measureRobustFit, measurePreciseFit };
 }
 
