@@ -1,3 +1,4 @@
+import { rm } from "node:fs/promises";
 import path from "node:path";
 
 import { expect, test as baseTest, type Page } from "@playwright/test";
@@ -7,23 +8,24 @@ import { AppDriver } from "../support/appDriver";
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 /** Covers what renders without a loading indicator, such as thumbnails and charts. */
 const RENDER_DELAY_MS = 400;
-const MAX_SCROLL_COUNT = 3;
+const MAX_PART_COUNT = 4;
+const SCROLL_HEIGHT_MULTIPLE = 0.7;
+const MIN_SCROLL_PX = 24;
 /** Narrower phones have no camera cutout or home indicator. */
 const MIN_WIDTH_WITH_INSETS = 375;
 
-/** Scrolls the topmost scroll view by most of its height. Returns false if it is at its end. */
-function scrollDown(page: Page): Promise<boolean> {
-  return page.evaluate(() => {
+/** Scrolls the topmost scroll view by a multiple of its height, and returns the pixels moved. */
+function scrollBy(page: Page, heightMultiple: number): Promise<number> {
+  return page.evaluate((multiple) => {
     const scrollView = document
       .elementsFromPoint(innerWidth / 2, innerHeight * 0.7)
       .filter((element) => !element.closest("[aria-hidden=true]"))
       .find((element) => getComputedStyle(element).overflowY === "auto");
-    if (!scrollView) return false;
-    const { scrollTop, scrollHeight, clientHeight } = scrollView;
-    if (scrollHeight - clientHeight - scrollTop < 24) return false;
-    scrollView.scrollTop += clientHeight * 0.7;
-    return true;
-  });
+    if (!scrollView) return 0;
+    const { scrollTop, clientHeight } = scrollView;
+    scrollView.scrollTop = Math.max(0, scrollTop + clientHeight * multiple);
+    return scrollView.scrollTop - scrollTop;
+  }, heightMultiple);
 }
 
 class ScreenshotDriver extends AppDriver {
@@ -45,7 +47,7 @@ class ScreenshotDriver extends AppDriver {
   /** Captures a state without waiting for its work to end. */
   async capturePending(name: string): Promise<void> {
     await this.page.waitForTimeout(RENDER_DELAY_MS);
-    await this.saveScreenshot(name);
+    await this.page.screenshot({ path: this.getPath(name) });
   }
 
   async capture(name: string): Promise<void> {
@@ -55,19 +57,24 @@ class ScreenshotDriver extends AppDriver {
       await expect(indicators).toHaveCount(0);
       await this.page.waitForTimeout(RENDER_DELAY_MS);
     } while ((await indicators.count()) > 0);
-    await this.saveScreenshot(name);
+    await this.page.screenshot({ path: this.getPath(name) });
   }
 
-  /** Also captures the content below the first viewport, as `name_2`, `name_3` and so on. */
+  /** Captures from the top down, as `name`, `name_2` and so on, and returns to the top. */
   async captureScrolling(name: string): Promise<void> {
+    await scrollBy(this.page, -Infinity);
     await this.capture(name);
-    for (let count = 1; count <= MAX_SCROLL_COUNT && (await scrollDown(this.page)); count++) {
-      await this.capture(`${name}_${count + 1}`);
+    for (let partNumber = 2; partNumber <= MAX_PART_COUNT; partNumber++) {
+      const partName = `${name}_${partNumber}`;
+      const hasMoved = (await scrollBy(this.page, SCROLL_HEIGHT_MULTIPLE)) >= MIN_SCROLL_PX;
+      if (hasMoved) await this.capture(partName);
+      else await rm(this.getPath(partName), { force: true });
     }
+    await scrollBy(this.page, -Infinity);
   }
 
-  private async saveScreenshot(name: string): Promise<void> {
-    await this.page.screenshot({ path: path.join(this.outputDirectory, `${name}.png`) });
+  private getPath(name: string): string {
+    return path.join(this.outputDirectory, `${name}.png`);
   }
 }
 

@@ -23,7 +23,7 @@ test("previews and drafts", async ({ app }) => {
   await app.pressButton(/Delete draft/);
   await app.capture("54-preview-delete-draft");
   await app.pressButton("Cancel", "Back", "Back", "Back");
-  await app.capture("55-files-with-draft");
+  await app.captureScrolling("55-files-with-draft");
   await app.openTab("Repair");
   await app.capture("56-repairs-drafts");
   await app.openTab("Files");
