@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { FONT_ASSETS } from "./constants/typography";
 import { AppProviders } from "./context/AppProviders";
+import { PaletteProvider } from "./context/PaletteContext";
 import { createQueryClient } from "./hooks/queryClient";
 import { selectHealthStoreWording } from "./locales/i18n";
 import { RootNavigator } from "./navigation/RootNavigator";
@@ -23,7 +24,10 @@ export function App({ loadServices }: AppProps): ReactElement {
   return (
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>
-        <Launcher loadServices={loadServices} />
+        {/* The error screen needs a palette before the settings have loaded. */}
+        <PaletteProvider appearance="system">
+          <Launcher loadServices={loadServices} />
+        </PaletteProvider>
       </QueryClientProvider>
     </GestureHandlerRootView>
   );

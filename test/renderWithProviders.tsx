@@ -4,6 +4,7 @@ import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { OverlayProvider } from "@/components/surface/Overlay";
+import { FormatterProvider } from "@/context/FormatterContext";
 import { ServicesContext } from "@/context/ServicesContext";
 
 import { createTestServices } from "./createTestServices";
@@ -16,7 +17,9 @@ export async function renderWithProviders(element: ReactElement) {
       <GestureHandlerRootView>
         <ErrorBoundary fallback={null}>
           <ServicesContext value={services}>
-            <OverlayProvider>{children}</OverlayProvider>
+            <FormatterProvider units="metric">
+              <OverlayProvider>{children}</OverlayProvider>
+            </FormatterProvider>
           </ServicesContext>
         </ErrorBoundary>
       </GestureHandlerRootView>

@@ -6,6 +6,7 @@ export const RADIUS = { thumbnail: 12, option: 16, surface: 20, sheet: 28, pill:
 
 export const MIN_TOUCH_SIZE = 44;
 export const BUTTON_HEIGHT = 52;
+export const DEFAULT_ROUTE_HEIGHT = 236;
 
 /** On iOS, content scrolls under the header and the tab bar. On Android both are opaque. */
 export const HAS_BLURRED_BARS = Platform.OS === "ios";

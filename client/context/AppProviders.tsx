@@ -5,9 +5,9 @@ import { ToastHost } from "@/components/feedback/Toast";
 import { OverlayProvider } from "@/components/surface/Overlay";
 import type { Services } from "@/services/services";
 
-import { AppearanceContext, usePalette } from "./PaletteContext";
+import { FormatterProvider } from "./FormatterContext";
+import { PaletteProvider, usePalette } from "./PaletteContext";
 import { ServicesContext } from "./ServicesContext";
-import { UnitsContext } from "./UnitsContext";
 
 export function AppProviders({
   services,
@@ -17,13 +17,13 @@ export function AppProviders({
   const { appearance, units } = useSyncExternalStore(subscribe, getSnapshot);
   return (
     <ServicesContext value={services}>
-      <AppearanceContext value={appearance}>
-        <UnitsContext value={units}>
+      <PaletteProvider appearance={appearance}>
+        <FormatterProvider units={units}>
           <ThemedStatusBar />
           <OverlayProvider>{children}</OverlayProvider>
           <ToastHost />
-        </UnitsContext>
-      </AppearanceContext>
+        </FormatterProvider>
+      </PaletteProvider>
     </ServicesContext>
   );
 }

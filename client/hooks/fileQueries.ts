@@ -1,26 +1,29 @@
-import {
-  keepPreviousData,
-  skipToken,
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useServices } from "@/context/ServicesContext";
-import { applyEditAction, type EditAction } from "@/lib/inspection/editActions";
 import type { TaskContext } from "@/lib/task";
 import type { ActivityType, Track } from "@/lib/track/model";
 import type { TrackEdits } from "@/lib/track/types";
-import { saveFileEdits } from "@/services/files/editFile";
 import type { StoredFile } from "@/services/files/model";
 import { getFile, listFiles, loadTrack } from "@/services/files/readFiles";
+import { scaleProgress } from "@/services/scaleProgress";
 
 import { TRACK_CACHE_TIME_MS } from "./queryClient";
+import { useTaskQuery, type TaskQuery } from "./useTaskQuery";
 
-export function useFiles(): UseQueryResult<StoredFile[]> {
+/** The part of a computation's progress that loading the track takes. */
+const LOAD_FRACTION = 0.25;
+
+/** While `isEnabled` is false, the list keeps its data and postpones a refresh. */
+export function useFiles(isEnabled = true): UseQueryResult<StoredFile[]> {
   const services = useServices();
-  return useQuery({ queryKey: ["files"], queryFn: () => listFiles(services) });
+  return useQuery({
+    queryKey: ["files"],
+    enabled: isEnabled,
+    // An unchanged file keeps its identity, so that its row does not render again.
+    structuralSharing: true,
+    queryFn: () => listFiles(services),
+  });
 }
 
 export function useFile(fileId: string | null): UseQueryResult<StoredFile> {
@@ -44,30 +47,18 @@ export function useFileComputation<Result>(
     edits: TrackEdits,
     task: TaskContext,
   ) => Promise<Result>,
-): UseQueryResult<Result> {
+): TaskQuery<Result> {
   const services = useServices();
-  return useQuery({
+  return useTaskQuery({
     queryKey: [...key, file?.id, file?.activityType, file?.edits],
     gcTime: TRACK_CACHE_TIME_MS,
     placeholderData: keepPreviousData,
-    queryFn: file
-      ? async ({ signal }) => {
-          const track = await loadTrack(services, file.id, { signal });
-          return compute(track, file.activityType, file.edits, services.createTask({ signal }));
-        }
-      : skipToken,
-  });
-}
-
-/** Actions run one after another, each on the stored edits, so that quick taps lose none. */
-export function useEditFile(fileId: string): UseMutationResult<unknown, Error, EditAction> {
-  const services = useServices();
-  return useMutation({
-    scope: { id: fileId },
-    meta: { invalidates: ["files", "jobs"] },
-    async mutationFn(action) {
-      const { edits } = await getFile(services, fileId);
-      return saveFileEdits(services, fileId, applyEditAction(edits, action));
+    isEnabled: file !== undefined,
+    async runOperation(options) {
+      const { id, activityType, edits } = file!;
+      const track = await loadTrack(services, id, scaleProgress(options, 0, LOAD_FRACTION));
+      const task = services.createTask(scaleProgress(options, LOAD_FRACTION, 1));
+      return compute(track, activityType, edits, task);
     },
   });
 }

@@ -13,6 +13,7 @@ import { requestReadAccess, requestRouteConsent } from "@/services/workouts/requ
 import { loadRouteSummary } from "@/services/workouts/routeSummary";
 
 import { TRACK_CACHE_TIME_MS } from "./queryClient";
+import { useTaskQuery, type TaskQuery } from "./useTaskQuery";
 
 export function useHealthAccess(): UseQueryResult<HealthAccess> {
   const { healthStore } = useServices();
@@ -41,12 +42,12 @@ export function useOpenHealthScreen(method: "openHealthApp" | "openAccessSetting
   return useMutation({ mutationFn: () => healthStore[method]() }).mutate;
 }
 
-export function useWorkoutDetails(uuid: string): UseQueryResult<WorkoutDetails> {
+export function useWorkoutDetails(uuid: string): TaskQuery<WorkoutDetails> {
   const services = useServices();
-  return useQuery({
+  return useTaskQuery({
     queryKey: ["health", "workout", uuid],
     gcTime: TRACK_CACHE_TIME_MS,
-    queryFn: ({ signal }) => loadWorkoutDetails(services, uuid, { signal }),
+    runOperation: (options) => loadWorkoutDetails(services, uuid, options),
   });
 }
 

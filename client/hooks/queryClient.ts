@@ -53,7 +53,8 @@ export function createQueryClient(): QueryClient {
       },
     }),
   });
-  // Other apps change the health store, so it is read again on mount and on return to the app.
-  queryClient.setQueryDefaults(["health"], { staleTime: 0 });
+  // Other apps change the health store, so a cheap read is repeated on mount. SystemEventListener
+  // invalidates every read on return to the foreground.
+  queryClient.setQueryDefaults(["health"], { staleTime: 0, refetchOnWindowFocus: false });
   return queryClient;
 }

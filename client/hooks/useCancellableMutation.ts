@@ -3,9 +3,11 @@ import {
   type UseMutationOptions,
   type UseMutationResult,
 } from "@tanstack/react-query";
-import { useRef, useState } from "react";
+import { useRef } from "react";
 
 import type { TaskOptions } from "@/lib/task";
+
+import { useProgress } from "./useProgress";
 
 export type CancellableMutation<Result, Variables> = UseMutationResult<Result, Error, Variables> & {
   /** From 0 to 1. */
@@ -19,18 +21,14 @@ export function useCancellableMutation<Result, Variables = void>(
   mutationOptions?: UseMutationOptions<Result, Error, Variables>,
 ): CancellableMutation<Result, Variables> {
   const controllerRef = useRef<AbortController>(null);
-  // Whole percents, so that frequent reports do not cause renders.
-  const [percent, setPercent] = useState(0);
+  const { progress, runWithProgress } = useProgress();
   const mutation = useMutation({
     ...mutationOptions,
     mutationFn(variables: Variables) {
       controllerRef.current = new AbortController();
-      setPercent(0);
-      return runOperation(variables, {
-        signal: controllerRef.current.signal,
-        onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
-      });
+      const { signal } = controllerRef.current;
+      return runWithProgress((onProgress) => runOperation(variables, { signal, onProgress }));
     },
   });
-  return { ...mutation, progress: percent / 100, cancel: () => controllerRef.current?.abort() };
+  return { ...mutation, progress, cancel: () => controllerRef.current?.abort() };
 }

@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Launch evaluates only the first screen. */
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
@@ -7,16 +8,7 @@ import { IconButton } from "@/components/controls/IconButton";
 import type { Palette } from "@/constants/palettes";
 import { usePalette } from "@/context/PaletteContext";
 import { useSettings } from "@/hooks/useSettings";
-import { FileDetailScreen } from "@/screens/fileDetail/FileDetailScreen";
 import { ImportProvider } from "@/screens/import/ImportProvider";
-import { OnboardingScreen } from "@/screens/OnboardingScreen";
-import { PreviewScreen } from "@/screens/preview/PreviewScreen";
-import { PrivacyScreen } from "@/screens/PrivacyScreen";
-import { RepairSetupScreen } from "@/screens/repairSetup/RepairSetupScreen";
-import { ResultScreen } from "@/screens/result/ResultScreen";
-import { SegmentDetailScreen } from "@/screens/segmentDetail/SegmentDetailScreen";
-import { TrimScreen } from "@/screens/trim/TrimScreen";
-import { WorkoutDetailScreen } from "@/screens/workoutDetail/WorkoutDetailScreen";
 
 import { HEADER_OPTIONS } from "./headerOptions";
 import { SystemEventListener } from "./SystemEventListener";
@@ -68,46 +60,56 @@ export function RootNavigator(): ReactElement {
           ) : (
             <Stack.Screen
               name="Onboarding"
-              component={OnboardingScreen}
+              getComponent={() => require("@/screens/OnboardingScreen").OnboardingScreen}
               options={{ headerShown: false }}
             />
           )}
-          <Stack.Screen name="FileDetail" component={FileDetailScreen} options={{ title: "" }} />
+          <Stack.Screen
+            name="FileDetail"
+            getComponent={() => require("@/screens/fileDetail/FileDetailScreen").FileDetailScreen}
+            options={{ title: "" }}
+          />
           <Stack.Screen
             name="SegmentDetail"
-            component={SegmentDetailScreen}
+            getComponent={() =>
+              require("@/screens/segmentDetail/SegmentDetailScreen").SegmentDetailScreen
+            }
             options={({ route }) => ({
               title: t("track.segmentTitle", { number: route.params.segmentIndex + 1 }),
             })}
           />
           <Stack.Screen
             name="Trim"
-            component={TrimScreen}
+            getComponent={() => require("@/screens/trim/TrimScreen").TrimScreen}
             options={{ title: t("trim.title"), gestureEnabled: false }}
           />
           <Stack.Screen
             name="WorkoutDetail"
-            component={WorkoutDetailScreen}
+            getComponent={() =>
+              require("@/screens/workoutDetail/WorkoutDetailScreen").WorkoutDetailScreen
+            }
             options={{ title: "" }}
           />
           <Stack.Screen
             name="RepairSetup"
-            component={RepairSetupScreen}
+            getComponent={() =>
+              require("@/screens/repairSetup/RepairSetupScreen").RepairSetupScreen
+            }
             options={{ title: t("setup.title") }}
           />
           <Stack.Screen
             name="Preview"
-            component={PreviewScreen}
+            getComponent={() => require("@/screens/preview/PreviewScreen").PreviewScreen}
             options={{ title: t("preview.title") }}
           />
           <Stack.Screen
             name="Result"
-            component={ResultScreen}
+            getComponent={() => require("@/screens/result/ResultScreen").ResultScreen}
             options={{ title: t("result.title") }}
           />
           <Stack.Screen
             name="Privacy"
-            component={PrivacyScreen}
+            getComponent={() => require("@/screens/PrivacyScreen").PrivacyScreen}
             options={{ title: t("privacy.title") }}
           />
         </Stack.Navigator>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { focusManager } from "@tanstack/react-query";
+import { focusManager, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { Linking } from "react-native";
 
@@ -11,6 +11,7 @@ import { retryPendingRollbacks } from "@/services/repair/rollback";
 export function SystemEventListener(): null {
   const services = useServices();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
 
   useEffect(
     () => subscribeToPrivacyRationale(Linking, () => navigation.navigate("Privacy")),
@@ -20,9 +21,12 @@ export function SystemEventListener(): null {
   useEffect(
     () =>
       focusManager.subscribe((isInForeground) => {
-        if (isInForeground) void retryPendingRollbacks(services);
+        if (!isInForeground) return;
+        // A read that is running, such as one behind a system prompt, is not restarted.
+        void queryClient.invalidateQueries({ queryKey: ["health"] }, { cancelRefetch: false });
+        void retryPendingRollbacks(services);
       }),
-    [services],
+    [services, queryClient],
   );
   return null;
 }

@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Launch evaluates only the first screen. */
 import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
@@ -14,9 +15,6 @@ import { HAS_BLURRED_BARS, RADIUS, SPACING } from "@/constants/layout";
 import { FONTS } from "@/constants/typography";
 import { usePalette } from "@/context/PaletteContext";
 import { FilesScreen } from "@/screens/files/FilesScreen";
-import { RepairsScreen } from "@/screens/repairs/RepairsScreen";
-import { SettingsScreen } from "@/screens/settings/SettingsScreen";
-import { WorkoutsScreen } from "@/screens/workouts/WorkoutsScreen";
 
 import { BarBackground } from "./BarBackground";
 import { HEADER_OPTIONS } from "./headerOptions";
@@ -73,17 +71,17 @@ export function TabNavigator(): ReactElement {
       />
       <Tab.Screen
         name="Workouts"
-        component={WorkoutsScreen}
+        getComponent={() => require("@/screens/workouts/WorkoutsScreen").WorkoutsScreen}
         options={createTabOptions(t("workouts.title"), "activity")}
       />
       <Tab.Screen
         name="Repairs"
-        component={RepairsScreen}
+        getComponent={() => require("@/screens/repairs/RepairsScreen").RepairsScreen}
         options={createTabOptions(t("repairs.title"), "tool")}
       />
       <Tab.Screen
         name="Settings"
-        component={SettingsScreen}
+        getComponent={() => require("@/screens/settings/SettingsScreen").SettingsScreen}
         options={createTabOptions(t("settings.title"), "settings")}
       />
     </Tab.Navigator>

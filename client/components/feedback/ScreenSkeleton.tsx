@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { RADIUS, SPACING } from "@/constants/layout";
+import { DEFAULT_ROUTE_HEIGHT, RADIUS, SPACING } from "@/constants/layout";
 
-import { DEFAULT_ROUTE_HEIGHT } from "../route/RouteView";
 import { RowGroup } from "../surface/RowGroup";
 import { Surface } from "../surface/Surface";
 import { Skeleton } from "./Skeleton";

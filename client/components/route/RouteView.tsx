@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { RADIUS, SPACING } from "@/constants/layout";
+import { DEFAULT_ROUTE_HEIGHT, RADIUS, SPACING } from "@/constants/layout";
 import { usePalette } from "@/context/PaletteContext";
 import { useTaskResult } from "@/hooks/useTaskResult";
 import type { Size } from "@/lib/drawing/projection";
@@ -29,7 +29,6 @@ import { useMeasuredSize } from "@/hooks/useMeasuredSize";
 
 export type { RouteScene };
 
-export const DEFAULT_ROUTE_HEIGHT = 236;
 /** Keeps the route clear of the expand button and the scale bar. */
 const ROUTE_PADDING: Size = { width: 52, height: 32 };
 

@@ -1,4 +1,4 @@
-import type { TaskContext } from "../task";
+import { createSubtask, type TaskContext } from "../task";
 import type { ActivityType, Track } from "../track/model";
 import { buildTrackProfile, type TrackProfile } from "../track/profile";
 import type { TrackEdits } from "../track/types";
@@ -15,8 +15,13 @@ export async function inspectForTrim(
   edits: TrackEdits,
   task: TaskContext,
 ): Promise<TrimInspection> {
-  return {
-    ...(await inspectTrack(track, activityType, { ...edits, trim: null }, task)),
-    profile: await buildTrackProfile(track, activityType, edits, task),
-  };
+  const inspection = await inspectTrack(
+    track,
+    activityType,
+    { ...edits, trim: null },
+    createSubtask(task, 0, 0.6),
+  );
+  task.reportProgress(0.6);
+  const profile = await buildTrackProfile(track, activityType, edits, createSubtask(task, 0.6, 1));
+  return { ...inspection, profile };
 }

@@ -1,5 +1,5 @@
 import { buildTrackSeries, type TrackSeries } from "../drawing/trackSeries";
-import type { TaskContext } from "../task";
+import { createSubtask, type TaskContext } from "../task";
 import { analyzeTrack } from "../track/analyzeTrack";
 import { discardPositions } from "../track/edits";
 import { getSegmentRange, type ActivityType, type Track } from "../track/model";
@@ -23,8 +23,10 @@ export async function inspectSegment(
 ): Promise<SegmentInspection> {
   const despikedTrack = await discardPositions(importedTrack, edits.removedSpikes, task);
   const track = sliceTrack(despikedTrack, getSegmentRange(despikedTrack, segmentIndex));
+  const analysis = await analyzeTrack(track, activityType, createSubtask(task, 0, 0.5));
+  task.reportProgress(0.5);
   return {
-    ...(await analyzeTrack(track, activityType, task)),
+    ...analysis,
     track,
     series: await buildTrackSeries(track, activityType, task),
     segmentCount: importedTrack.segmentStartIndexes.length,

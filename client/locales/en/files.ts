@@ -54,6 +54,8 @@ export const fileDetail = {
   trim: "Trim start and end",
   trimmed: "Trimmed",
   edits: "Your edits",
+  savingEdit: "Saving your edit",
+  updating: "Updating the route and totals",
   removeSpike: "Remove",
   removeAllSpikes: "Remove all spikes",
   spikesRemoved_one: "{{count, number}} spike removed",

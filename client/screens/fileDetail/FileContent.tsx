@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/controls/Button";
 import { Notice } from "@/components/feedback/Notice";
+import { ProgressBar } from "@/components/feedback/ProgressBar";
 import { RouteView } from "@/components/route/RouteView";
 import { ListScreen } from "@/components/surface/ListScreen";
 import { StatGrid } from "@/components/surface/StatGrid";
@@ -13,8 +14,9 @@ import type { ProblemFix } from "@/components/track/ProblemRow";
 import { buildStats, getTrackFigures } from "@/components/track/trackStats";
 import { useCollapsibleSection } from "@/components/track/useCollapsibleSection";
 import { useDiagnosis } from "@/components/track/useDiagnosis";
-import { useEditFile } from "@/hooks/fileQueries";
+import { useEditFile } from "@/hooks/useEditFile";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useIsSlow } from "@/hooks/useIsSlow";
 import type { TrackInspection } from "@/lib/inspection/inspectTrack";
 import type { Problem } from "@/lib/track/types";
 import { joinCaption } from "@/locales/formatter";
@@ -26,17 +28,19 @@ import { SegmentRow } from "./SegmentRow";
 
 const INITIAL_SEGMENT_COUNT = 5;
 
-export function FileContent({
-  file,
-  inspection,
-}: {
+interface FileContentProps {
   file: StoredFile;
   inspection: TrackInspection;
-}): ReactElement {
+  /** From 0 to 1 while `inspection` is computed again after an edit, and otherwise null. */
+  updateProgress: number | null;
+}
+
+export function FileContent({ file, inspection, updateProgress }: FileContentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const { mutate: editFile } = useEditFile(file.id);
+  const { mutate: editFile, progressSheet } = useEditFile(file.id);
+  const isUpdateSlow = useIsSlow(updateProgress !== null);
   const { statistics, spikes, segments, edits } = inspection;
 
   function getFix(problem: Problem): ProblemFix {
@@ -129,12 +133,18 @@ export function FileContent({
       ]}
       after={<FileFacts file={file} />}
       footer={
-        <Button
-          variant="accent"
-          icon="tool"
-          label={t("fileDetail.useInRepair")}
-          onPress={() => navigation.navigate("RepairSetup", { fileId: file.id })}
-        />
+        <>
+          {isUpdateSlow && (
+            <ProgressBar label={t("fileDetail.updating")} fraction={updateProgress ?? 0} />
+          )}
+          <Button
+            variant="accent"
+            icon="tool"
+            label={t("fileDetail.useInRepair")}
+            onPress={() => navigation.navigate("RepairSetup", { fileId: file.id })}
+          />
+          {progressSheet}
+        </>
       }
     />
   );

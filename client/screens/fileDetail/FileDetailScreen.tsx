@@ -20,12 +20,17 @@ export function FileDetailScreen({ route }: ScreenProps<"FileDetail">): ReactEle
   return (
     <>
       {file && inspectionQuery.data ? (
-        <FileContent file={file} inspection={inspectionQuery.data} />
+        <FileContent
+          file={file}
+          inspection={inspectionQuery.data}
+          updateProgress={inspectionQuery.isFetching ? inspectionQuery.progress : null}
+        />
       ) : (
         <PendingScreen
           queries={[fileQuery, inspectionQuery]}
           errorTitle={t("fileDetail.errorTitle")}
           layout="route"
+          progress={inspectionQuery.progress}
         />
       )}
       {file && <FileMenu file={file} />}

@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/controls/Button";
@@ -16,11 +16,26 @@ import type { StoredFile } from "@/services/files/model";
 import { DeleteFileSheet } from "./DeleteFileSheet";
 import { DraftCard } from "./DraftCard";
 
+interface FileListRowProps {
+  file: StoredFile;
+  onDelete: (file: StoredFile) => void;
+}
+
+const FileListRow = memo(function FileListRow({ file, onDelete }: FileListRowProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <FileRow
+      file={file}
+      onPress={() => navigation.navigate("FileDetail", { fileId: file.id })}
+      onDelete={() => onDelete(file)}
+    />
+  );
+});
+
 export function FilesScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const startImport = useStartImport();
-  const filesQuery = useFiles();
+  const filesQuery = useFiles(useIsFocused());
   const [fileToDelete, setFileToDelete] = useState<StoredFile | null>(null);
   const files = filesQuery.data;
   useHeaderButton("plus", t("files.import"), files?.length ? startImport : null);
@@ -45,13 +60,7 @@ export function FilesScreen(): ReactElement {
 
   const items = files.map((file) => ({
     key: file.id,
-    render: () => (
-      <FileRow
-        file={file}
-        onPress={() => navigation.navigate("FileDetail", { fileId: file.id })}
-        onDelete={() => setFileToDelete(file)}
-      />
-    ),
+    render: () => <FileListRow file={file} onDelete={setFileToDelete} />,
   }));
   return (
     <>

@@ -9,7 +9,7 @@ import { ImportContext } from "@/context/ImportContext";
 import { useServices } from "@/context/ServicesContext";
 import { useCancellableMutation } from "@/hooks/useCancellableMutation";
 import type { FileSource } from "@/services/files/fileAccess";
-import { importFiles, type ImportOutcome } from "@/services/importFiles";
+import type { ImportOutcome } from "@/services/importFiles";
 
 import { ImportResultSheet } from "./ImportResultSheet";
 
@@ -18,6 +18,12 @@ type SelectFile = (fileId: string) => void;
 interface ImportRequest {
   sources: FileSource[];
   onSelect?: SelectFile;
+}
+
+/** Loaded on first use: launch does not need the XML parser and the text decoders. */
+function loadImportModule(): typeof import("@/services/importFiles") {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require("@/services/importFiles");
 }
 
 /** Imports picked files and files that other apps hand over, above whichever screen is open. */
@@ -32,7 +38,8 @@ export function ImportProvider({ children }: PropsWithChildren): ReactElement {
   const openFile: SelectFile = (fileId) => navigation.navigate("FileDetail", { fileId });
 
   const importing = useCancellableMutation(
-    ({ sources }: ImportRequest, options) => importFiles(services, sources, options),
+    ({ sources }: ImportRequest, options) =>
+      loadImportModule().importFiles(services, sources, options),
     {
       scope: { id: "import" },
       meta: { invalidates: ["files"] },

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -13,6 +13,7 @@ import { useRepairJob } from "@/hooks/jobQueries";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useHeaderButton } from "@/hooks/useHeaderOptions";
 import { useSaveRepairJob } from "@/hooks/useSaveRepairJob";
+import { useTaskQuery } from "@/hooks/useTaskQuery";
 import { useWriteRepairJob } from "@/hooks/useWriteRepairJob";
 import type { RepairOptions } from "@/lib/repair/types";
 import { joinCaption } from "@/locales/formatter";
@@ -32,12 +33,12 @@ export function PreviewScreen({ route, navigation }: ScreenProps<"Preview">): Re
   const queryClient = useQueryClient();
   const { jobId } = route.params;
   const job = useRepairJob(jobId).data;
-  const previewQuery = useQuery({
+  const previewQuery = useTaskQuery({
     // Never refreshed in the background: the write is checked against the plan that was shown.
     queryKey: ["preview", jobId],
     gcTime: 0,
-    async queryFn({ signal }) {
-      const result = await previewRepairJob(services, jobId, { signal });
+    async runOperation(options) {
+      const result = await previewRepairJob(services, jobId, options);
       void queryClient.invalidateQueries({ queryKey: ["jobs"] });
       return result;
     },
@@ -77,7 +78,7 @@ export function PreviewScreen({ route, navigation }: ScreenProps<"Preview">): Re
     </>
   );
 
-  const preview = previewQuery.isError ? undefined : previewQuery.data;
+  const preview = previewQuery.error ? undefined : previewQuery.data;
   if (!preview) {
     return (
       <>
@@ -85,6 +86,7 @@ export function PreviewScreen({ route, navigation }: ScreenProps<"Preview">): Re
           queries={[previewQuery]}
           errorTitle={t("preview.errorTitle")}
           layout="route"
+          progress={previewQuery.progress}
         />
         {sheets}
       </>

@@ -1,5 +1,5 @@
 import groupBy from "lodash/groupBy";
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SwitchRow } from "@/components/controls/SwitchRow";
@@ -11,16 +11,23 @@ import { listDataTypes } from "@/locales/labels";
 
 import { getSourceName, MetricSourcesSheet } from "./MetricSourcesSheet";
 
-interface DataOptionsProps {
+interface DataOptionsProps extends Pick<
+  RepairOptions,
+  "mode" | "metricSources" | "shouldRemoveSpikes"
+> {
   assessment: ModeAssessment;
-  options: RepairOptions;
   onChange: (options: Partial<RepairOptions>) => void;
 }
 
-export function DataOptions({ assessment, options, onChange }: DataOptionsProps): ReactElement {
+export const DataOptions = memo(function DataOptions({
+  assessment,
+  mode,
+  metricSources,
+  shouldRemoveSpikes,
+  onChange,
+}: DataOptionsProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { mode, metricSources } = options;
   const metricsBySource = groupBy(METRICS, (metric) => metricSources[metric]);
   const summary = (["gpx", "workout"] as const)
     .filter((source) => metricsBySource[source])
@@ -42,14 +49,14 @@ export function DataOptions({ assessment, options, onChange }: DataOptionsProps)
             icon="zap-off"
             title={t("setup.removeSpikes.title")}
             description={t("setup.removeSpikes.description")}
-            isOn={options.shouldRemoveSpikes}
+            isOn={shouldRemoveSpikes}
             onChange={(isOn) => onChange({ shouldRemoveSpikes: isOn })}
           />
         )}
       </RowGroup>
       {isSheetOpen && (
         <MetricSourcesSheet
-          options={options}
+          options={{ mode, metricSources }}
           blockers={assessment.sourceBlockers}
           onChange={(sources) => onChange({ metricSources: sources })}
           onDismiss={() => setIsSheetOpen(false)}
@@ -57,4 +64,4 @@ export function DataOptions({ assessment, options, onChange }: DataOptionsProps)
       )}
     </Section>
   );
-}
+});

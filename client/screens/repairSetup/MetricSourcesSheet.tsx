@@ -28,7 +28,7 @@ export function getSourceName(source: MetricSource, mode: RepairMode): string {
 }
 
 interface MetricSourcesSheetProps {
-  options: RepairOptions;
+  options: Pick<RepairOptions, "mode" | "metricSources">;
   blockers: SourceBlockers;
   onChange: (metricSources: MetricSources) => void;
   onDismiss: () => void;

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -16,7 +16,11 @@ interface ModeOptionsProps {
   onSelect: (mode: RepairMode) => void;
 }
 
-export function ModeOptions({ loaded, selectedMode, onSelect }: ModeOptionsProps): ReactElement {
+export const ModeOptions = memo(function ModeOptions({
+  loaded,
+  selectedMode,
+  onSelect,
+}: ModeOptionsProps): ReactElement {
   const { t } = useTranslation();
   const hasRoute = !!loaded?.sources.recording?.route;
   const modes = REPAIR_MODES.filter(
@@ -46,4 +50,4 @@ export function ModeOptions({ loaded, selectedMode, onSelect }: ModeOptionsProps
       </View>
     </Section>
   );
-}
+});

@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import clamp from "lodash/clamp";
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,7 +12,9 @@ import { ValueSlider } from "@/components/controls/ValueSlider";
 import { Icon } from "@/components/Icon";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import { useServices } from "@/context/ServicesContext";
+import { useCancellableMutation } from "@/hooks/useCancellableMutation";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useIsSlow } from "@/hooks/useIsSlow";
 import { useTaskResult } from "@/hooks/useTaskResult";
 import type { TimeRange } from "@/lib/ranges";
 import { findAlignment } from "@/lib/repair/alignment";
@@ -59,9 +60,10 @@ export function OffsetEditor({
       [sources, timeZoneShiftSec, evidence],
     ),
   );
-  const aligning = useMutation({
-    mutationFn: () => findAlignment(sources, timeZoneShiftSec, services.createTask()),
-  });
+  const aligning = useCancellableMutation((_: void, taskOptions) =>
+    findAlignment(sources, timeZoneShiftSec, services.createTask(taskOptions)),
+  );
+  const isAlignmentSlow = useIsSlow(aligning.isPending);
   const label = t("setup.offset.label");
   const offsetText = formatShift(offsetSec);
   const isAligned = alignment?.offsetSec === offsetSec;
@@ -88,6 +90,7 @@ export function OffsetEditor({
           />
         )}
       </View>
+      {isAlignmentSlow && <Button isCompact label={t("common.cancel")} onPress={aligning.cancel} />}
       <Stepper
         decreaseLabel={t("setup.offset.earlier")}
         increaseLabel={t("setup.offset.later")}

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/controls/Button";
-import { ScreenSkeleton } from "@/components/feedback/ScreenSkeleton";
+import { PendingScreen } from "@/components/feedback/PendingScreen";
 import { showToast } from "@/components/feedback/Toast";
 import { ScrollScreen } from "@/components/surface/ScrollScreen";
 import { useSaveRepairJob } from "@/hooks/useSaveRepairJob";
@@ -53,9 +53,12 @@ export function SetupForm({ jobId, initialChoices, onPreview }: SetupFormProps):
 
   if (isLoading && !hasChanges)
     return (
-      <ScrollScreen>
-        <ScreenSkeleton rowCount={4} />
-      </ScrollScreen>
+      <PendingScreen
+        queries={[]}
+        errorTitle={t("setup.errorTitle")}
+        layout="list"
+        progress={repairSetup.progress}
+      />
     );
   return (
     <ScrollScreen
@@ -81,7 +84,12 @@ export function SetupForm({ jobId, initialChoices, onPreview }: SetupFormProps):
     >
       <ModeOptions loaded={loaded} selectedMode={options.mode} onSelect={repairSetup.selectMode} />
       <SourceSection
-        repairSetup={repairSetup}
+        fileId={setup.fileId}
+        targetWorkoutUuid={setup.targetWorkoutUuid}
+        mode={options.mode}
+        error={error}
+        reload={repairSetup.reload}
+        selectSources={repairSetup.selectSources}
         openPicker={openPicker}
         onOpenPicker={setOpenPicker}
       />
@@ -95,7 +103,9 @@ export function SetupForm({ jobId, initialChoices, onPreview }: SetupFormProps):
           />
           <DataOptions
             assessment={loaded.assessment.modes[options.mode]}
-            options={options}
+            mode={options.mode}
+            metricSources={options.metricSources}
+            shouldRemoveSpikes={options.shouldRemoveSpikes}
             onChange={setOptions}
           />
         </>

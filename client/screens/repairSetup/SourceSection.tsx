@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/feedback/Notice";
@@ -13,6 +13,7 @@ import { useServices } from "@/context/ServicesContext";
 import { useFile } from "@/hooks/fileQueries";
 import { CodedError } from "@/lib/errors";
 import { doesModeNeedFile, doesModeNeedWorkout } from "@/lib/repair/options";
+import type { RepairMode } from "@/lib/repair/types";
 import { getErrorMessage } from "@/locales/errorMessages";
 import type { SourceIds } from "@/services/repair/findCounterpart";
 import { cacheWorkouts } from "@/services/workouts/listWorkouts";
@@ -24,21 +25,25 @@ import { WorkoutPickerSheet } from "./WorkoutPickerSheet";
 
 export type SourceKind = "file" | "workout";
 
-interface SourceSectionProps {
-  repairSetup: RepairSetup;
+interface SourceSectionProps
+  extends SourceIds, Pick<RepairSetup, "error" | "reload" | "selectSources"> {
+  mode: RepairMode;
   openPicker: SourceKind | null;
   onOpenPicker: (kind: SourceKind | null) => void;
 }
 
-export function SourceSection({
-  repairSetup,
+export const SourceSection = memo(function SourceSection({
+  fileId,
+  targetWorkoutUuid: workoutUuid,
+  mode,
+  error,
+  reload,
+  selectSources,
   openPicker,
   onOpenPicker,
 }: SourceSectionProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const { setup, error, reload, selectSources } = repairSetup;
-  const { fileId, targetWorkoutUuid: workoutUuid, options } = setup;
   const file = useFile(fileId).data;
   const item = useQuery({
     queryKey: ["health", "listItem", workoutUuid],
@@ -70,7 +75,7 @@ export function SourceSection({
   return (
     <Section title={t("setup.sources")}>
       <RowGroup>
-        {doesModeNeedFile(options.mode) &&
+        {doesModeNeedFile(mode) &&
           (file ? (
             <FileRow
               file={file}
@@ -80,7 +85,7 @@ export function SourceSection({
           ) : (
             renderEmptyRow("file")
           ))}
-        {doesModeNeedWorkout(options.mode) &&
+        {doesModeNeedWorkout(mode) &&
           (item ? (
             <WorkoutRow
               item={item}
@@ -116,4 +121,4 @@ export function SourceSection({
       )}
     </Section>
   );
-}
+});

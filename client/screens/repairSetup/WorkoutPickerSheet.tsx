@@ -45,7 +45,7 @@ function WorkoutPicker({ range, onSelect }: WorkoutPickerProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { formatDate } = useFormatter();
-  const pages = useWorkoutPages("all");
+  const pages = useWorkoutPages("picker", "all");
   const nearbyQuery = useQuery({
     queryKey: ["health", "nearby", range],
     queryFn: range ? () => rankNearbyWorkouts(services, range) : skipToken,

@@ -1,11 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 import omit from "lodash/omit";
 import pick from "lodash/pick";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
+import { useFile } from "@/hooks/fileQueries";
 import { useHealthAccess } from "@/hooks/healthQueries";
-import { TRACK_CACHE_TIME_MS } from "@/hooks/queryClient";
+import { useTaskQuery } from "@/hooks/useTaskQuery";
 import { assessSources } from "@/lib/repair/assessSources";
 import { createDefaultOptions } from "@/lib/repair/options";
 import type {
@@ -17,6 +18,7 @@ import type {
 import { addCounterpart, type SourceIds } from "@/services/repair/findCounterpart";
 import type { RepairJobSetup } from "@/services/repair/model";
 import { loadRepairSources } from "@/services/repair/planRepair";
+import { scaleProgress } from "@/services/scaleProgress";
 import { canReadWorkouts } from "@/services/workouts/canReadWorkouts";
 
 /** What the user has chosen. Everything else follows from the sources. */
@@ -33,6 +35,8 @@ export interface RepairSetup {
   setup: RepairJobSetup;
   /** Undefined while loading and after an error. */
   loaded: LoadedSources | undefined;
+  /** Of loading the sources, from 0 to 1. */
+  progress: number;
   error: Error | null;
   hasChanges: boolean;
   reload: () => void;
@@ -41,11 +45,11 @@ export interface RepairSetup {
   setOptions: (options: Partial<RepairOptions>) => void;
 }
 
+/** The functions are memoized, so that a drag of the offset renders only the timing section. */
 export function useRepairSetup(initialChoices: SetupChoices): RepairSetup {
   const services = useServices();
   const access = useHealthAccess().data;
-  const [changedChoices, setChoices] = useState<SetupChoices>();
-  const choices = changedChoices ?? initialChoices;
+  const [choices, setChoices] = useState({ ...initialChoices, hasChanges: false });
   const chosenIds = pick(choices, ["fileId", "targetWorkoutUuid"]);
 
   const counterpartQuery = useQuery({
@@ -54,16 +58,19 @@ export function useRepairSetup(initialChoices: SetupChoices): RepairSetup {
     queryFn: () => addCounterpart(services, chosenIds),
   });
   const ids = counterpartQuery.data ?? chosenIds;
-  const sourcesQuery = useQuery({
-    queryKey: ["health", "sources", ids],
-    gcTime: TRACK_CACHE_TIME_MS,
-    enabled: !counterpartQuery.isPending,
-    async queryFn({ signal }): Promise<LoadedSources> {
-      const sources = await loadRepairSources(services, ids, { signal });
-      return { sources, assessment: await assessSources(sources, services.createTask({ signal })) };
+  const { fileId, targetWorkoutUuid } = ids;
+  const { data: file, isLoading: isFileLoading } = useFile(fileId);
+  const sourcesQuery = useTaskQuery({
+    queryKey: ["health", "sources", ids, file?.activityType, file?.edits],
+    gcTime: 0,
+    isEnabled: !counterpartQuery.isPending && !isFileLoading,
+    async runOperation(options): Promise<LoadedSources> {
+      const sources = await loadRepairSources(services, ids, scaleProgress(options, 0, 0.4));
+      const task = services.createTask(scaleProgress(options, 0.4, 1));
+      return { sources, assessment: await assessSources(sources, task) };
     },
   });
-  const loaded = sourcesQuery.isError ? undefined : sourcesQuery.data;
+  const loaded = sourcesQuery.error ? undefined : sourcesQuery.data;
 
   const recommendedMode = loaded?.assessment.recommendedMode ?? "merge";
   // Without read access, a new workout could duplicate one that the watch recorded.
@@ -77,16 +84,38 @@ export function useRepairSetup(initialChoices: SetupChoices): RepairSetup {
     setup: { ...ids, options: { ...defaults, metricSources, ...choices.options } },
     loaded,
     error: sourcesQuery.error,
-    hasChanges: changedChoices !== undefined,
+    progress: sourcesQuery.progress,
+    hasChanges: choices.hasChanges,
     reload: sourcesQuery.refetch,
     // Offsets and metric sources belong to one pair of sources.
-    selectSources: (newIds) =>
-      setChoices({ ...ids, ...newIds, options: pick(choices.options, "mode") }),
-    selectMode(newMode) {
-      const options = omit(choices.options, "metricSources");
-      setChoices({ ...choices, options: { ...options, mode: newMode } });
-    },
-    setOptions: (options) =>
-      setChoices({ ...choices, options: { ...choices.options, ...options } }),
+    selectSources: useCallback(
+      (newIds) =>
+        setChoices(({ options }) => ({
+          fileId,
+          targetWorkoutUuid,
+          ...newIds,
+          options: pick(options, "mode"),
+          hasChanges: true,
+        })),
+      [fileId, targetWorkoutUuid],
+    ),
+    selectMode: useCallback(
+      (newMode) =>
+        setChoices((previous) => ({
+          ...previous,
+          options: { ...omit(previous.options, "metricSources"), mode: newMode },
+          hasChanges: true,
+        })),
+      [],
+    ),
+    setOptions: useCallback(
+      (options) =>
+        setChoices((previous) => ({
+          ...previous,
+          options: { ...previous.options, ...options },
+          hasChanges: true,
+        })),
+      [],
+    ),
   };
 }

@@ -3,8 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/controls/Button";
 import { PendingScreen } from "@/components/feedback/PendingScreen";
-import { useEditFile, useFile, useFileComputation } from "@/hooks/fileQueries";
+import { useFile, useFileComputation } from "@/hooks/fileQueries";
+import { useEditFile } from "@/hooks/useEditFile";
 import { inspectSegment } from "@/lib/inspection/inspectSegment";
+import { NO_EDITS } from "@/lib/track/types";
 import type { ScreenProps } from "@/navigation/types";
 
 import { SegmentContent } from "./SegmentContent";
@@ -15,7 +17,8 @@ export function SegmentDetailScreen({ route }: ScreenProps<"SegmentDetail">): Re
   const fileQuery = useFile(fileId);
   const file = fileQuery.data;
   const segmentQuery = useFileComputation(
-    file,
+    // Only the removed spikes affect a segment, so other edits reuse the result.
+    file && { ...file, edits: { ...NO_EDITS, removedSpikes: file.edits.removedSpikes } },
     ["segment", segmentIndex],
     (track, activityType, edits, task) =>
       inspectSegment(track, segmentIndex, activityType, edits, task),
@@ -28,6 +31,7 @@ export function SegmentDetailScreen({ route }: ScreenProps<"SegmentDetail">): Re
         queries={[fileQuery, segmentQuery]}
         errorTitle={t("fileDetail.errorTitle")}
         layout="route"
+        progress={segmentQuery.progress}
       />
     );
   }
@@ -36,25 +40,28 @@ export function SegmentDetailScreen({ route }: ScreenProps<"SegmentDetail">): Re
   const isLastIncluded =
     !isExcluded && segmentQuery.data.segmentCount - excludedSegmentIndexes.length === 1;
   return (
-    <SegmentContent
-      segment={segmentQuery.data}
-      activityType={file.activityType}
-      isExcluded={isExcluded}
-      footer={
-        !isLastIncluded && (
-          <Button
-            icon={isExcluded ? "eye" : "eye-off"}
-            label={t(isExcluded ? "segment.include" : "segment.exclude")}
-            isBusy={editing.isPending}
-            onPress={() =>
-              editing.mutate({
-                type: isExcluded ? "restoreSegment" : "excludeSegment",
-                segmentIndex,
-              })
-            }
-          />
-        )
-      }
-    />
+    <>
+      <SegmentContent
+        segment={segmentQuery.data}
+        activityType={file.activityType}
+        isExcluded={isExcluded}
+        footer={
+          !isLastIncluded && (
+            <Button
+              icon={isExcluded ? "eye" : "eye-off"}
+              label={t(isExcluded ? "segment.include" : "segment.exclude")}
+              isBusy={editing.isPending}
+              onPress={() =>
+                editing.mutate({
+                  type: isExcluded ? "restoreSegment" : "excludeSegment",
+                  segmentIndex,
+                })
+              }
+            />
+          )
+        }
+      />
+      {editing.progressSheet}
+    </>
   );
 }

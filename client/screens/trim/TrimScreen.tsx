@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PendingScreen } from "@/components/feedback/PendingScreen";
-import { useEditFile, useFile, useFileComputation } from "@/hooks/fileQueries";
+import { useFile, useFileComputation } from "@/hooks/fileQueries";
+import { useEditFile } from "@/hooks/useEditFile";
 import { inspectForTrim } from "@/lib/inspection/inspectForTrim";
 import type { ScreenProps } from "@/navigation/types";
 
@@ -22,16 +23,22 @@ export function TrimScreen({ route, navigation }: ScreenProps<"Trim">): ReactEle
         queries={[fileQuery, inspectionQuery]}
         errorTitle={t("fileDetail.errorTitle")}
         layout="route"
+        progress={inspectionQuery.progress}
       />
     );
   }
   return (
-    <TrimEditor
-      inspection={inspectionQuery.data}
-      activityType={file.activityType}
-      savedRange={file.edits.trim}
-      isSaving={editing.isPending}
-      onSave={(range) => editing.mutate({ type: "trim", range }, { onSuccess: navigation.goBack })}
-    />
+    <>
+      <TrimEditor
+        inspection={inspectionQuery.data}
+        activityType={file.activityType}
+        savedRange={file.edits.trim}
+        isSaving={editing.isPending}
+        onSave={(range) =>
+          editing.mutate({ type: "trim", range }, { onSuccess: navigation.goBack })
+        }
+      />
+      {editing.progressSheet}
+    </>
   );
 }

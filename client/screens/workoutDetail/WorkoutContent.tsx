@@ -1,4 +1,3 @@
-import mean from "lodash/mean";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -22,7 +21,7 @@ import { WorkoutActions } from "./WorkoutActions";
 export function WorkoutContent({ details }: { details: WorkoutDetails }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { workout, route, analysis, heartRate } = details;
+  const { workout, route, analysis, heartRate, averageHeartRate } = details;
   const workoutUuid = workout.uuid;
   const scene = useMemo(
     () => (route.status === "available" && analysis ? { ...analysis, track: route.track } : null),
@@ -34,7 +33,6 @@ export function WorkoutContent({ details }: { details: WorkoutDetails }): ReactE
     startMs: workout.startMs,
     getFix: ({ kind }) => t(`problems.${kind}.workoutFix`),
   });
-  const averageHeartRate = useMemo(() => heartRate && mean(heartRate.values), [heartRate]);
   const figures = {
     ...workout,
     averageHeartRate,

@@ -14,7 +14,7 @@ export function WorkoutDetailScreen({ route }: ScreenProps<"WorkoutDetail">): Re
   const { t } = useTranslation();
   const { workoutUuid } = route.params;
   const detailsQuery = useWorkoutDetails(workoutUuid);
-  const details = detailsQuery.isError ? undefined : detailsQuery.data;
+  const details = detailsQuery.error ? undefined : detailsQuery.data;
   const name = details ? getSportName(details.workout) : "";
   const [isExportOpen, setIsExportOpen] = useState(false);
   const openExport = useCallback(() => setIsExportOpen(true), []);
@@ -31,6 +31,7 @@ export function WorkoutDetailScreen({ route }: ScreenProps<"WorkoutDetail">): Re
         queries={[detailsQuery]}
         errorTitle={t("workoutDetail.errorTitle")}
         layout="route"
+        progress={detailsQuery.progress}
       />
     );
   return (

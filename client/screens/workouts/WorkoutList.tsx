@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useCalendars, Weekday } from "expo-localization";
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PillGroup } from "@/components/controls/PillGroup";
@@ -12,16 +12,30 @@ import { ListScreen } from "@/components/surface/ListScreen";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useWorkoutPages } from "@/hooks/useWorkoutPages";
 import { ROUTE_FILTERS, type RouteFilter } from "@/services/workouts/listFilteredWorkouts";
+import type { WorkoutListItem } from "@/services/workouts/model";
 
 import { groupWorkouts } from "./groupWorkouts";
 
+const WorkoutListRow = memo(function WorkoutListRow({
+  item,
+}: {
+  item: WorkoutListItem;
+}): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <WorkoutRow
+      item={item}
+      onPress={() => navigation.navigate("WorkoutDetail", { workoutUuid: item.workout.uuid })}
+    />
+  );
+});
+
 export function WorkoutList(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const formatter = useFormatter();
   const [{ firstWeekday }] = useCalendars();
   const [filter, setFilter] = useState<RouteFilter>("all");
-  const pages = useWorkoutPages(filter);
+  const pages = useWorkoutPages("tab", filter, useIsFocused());
   const refreshing = useMutation({ mutationFn: () => pages.refetch() });
 
   const groups = groupWorkouts(pages.data?.items ?? [], firstWeekday ?? Weekday.MONDAY, formatter);
@@ -30,12 +44,7 @@ export function WorkoutList(): ReactElement {
     title,
     data: items.map((item) => ({
       key: item.workout.uuid,
-      render: () => (
-        <WorkoutRow
-          item={item}
-          onPress={() => navigation.navigate("WorkoutDetail", { workoutUuid: item.workout.uuid })}
-        />
-      ),
+      render: () => <WorkoutListRow item={item} />,
     })),
   }));
 

@@ -57,6 +57,7 @@ export async function selectTrack(
     }
     decodeChunk(chunk, track);
     startIndex += chunk.recordCount;
+    task.reportProgress(startIndex / file.recordCount);
   }
   return track;
 }

@@ -1,4 +1,4 @@
-import type { TaskOptions } from "@/lib/task";
+import { createSubtask, type TaskOptions } from "@/lib/task";
 import type { ActivityType } from "@/lib/track/model";
 import type { TrackEdits } from "@/lib/track/types";
 import { trackEvent } from "../analytics/trackEvent";
@@ -53,8 +53,8 @@ async function reviseFile(
 ): Promise<StoredFile> {
   const task = services.createTask(options);
   const changedFile = { ...(await getFile(services, fileId)), ...changes };
-  const track = await loadEditedTrack(services, changedFile, task);
-  const summary = await summarizeFile(track, changedFile.activityType, task);
+  const track = await loadEditedTrack(services, changedFile, createSubtask(task, 0, 0.3));
+  const summary = await summarizeFile(track, changedFile.activityType, createSubtask(task, 0.3, 1));
 
   const revisedFile = await services.database.runTransaction(async (connection) => {
     const file = await updateFileRow(connection, fileId, { ...changes, summary });

@@ -1,5 +1,5 @@
 import { buildThumbnail } from "@/lib/drawing/thumbnail";
-import type { TaskContext } from "@/lib/task";
+import { createSubtask, type TaskContext } from "@/lib/task";
 import { analyzeTrack } from "@/lib/track/analyzeTrack";
 import type { ActivityType, Track } from "@/lib/track/model";
 import type { FileSummary } from "./model";
@@ -9,7 +9,12 @@ export async function summarizeFile(
   activityType: ActivityType,
   task: TaskContext,
 ): Promise<FileSummary> {
-  const { statistics, spikes, problems } = await analyzeTrack(track, activityType, task);
+  const { statistics, spikes, problems } = await analyzeTrack(
+    track,
+    activityType,
+    createSubtask(task, 0, 0.7),
+  );
+  task.reportProgress(0.7);
   return {
     pointCount: statistics.pointCount,
     distanceM: statistics.distanceM,
@@ -18,6 +23,6 @@ export async function summarizeFile(
     hasCadence: statistics.cadenceCount > 0,
     hasPower: statistics.powerCount > 0,
     problemCount: problems.length,
-    thumbnail: await buildThumbnail(track, spikes, task),
+    thumbnail: await buildThumbnail(track, spikes, createSubtask(task, 0.7, 1)),
   };
 }

@@ -1,8 +1,9 @@
 import pick from "lodash/pick";
 import { buildRepairPlan } from "@/lib/repair/buildRepairPlan";
 import type { RepairFile, RepairPlan, RepairSources } from "@/lib/repair/types";
-import { createSubtask, type TaskContext, type TaskOptions } from "@/lib/task";
+import type { TaskContext, TaskOptions } from "@/lib/task";
 import { getFile, loadEditedTrack } from "../files/readFiles";
+import { scaleProgress } from "../scaleProgress";
 import type { Services } from "../services";
 import { loadRecording } from "../workouts/readWorkout";
 import type { RepairJob, RepairJobSetup } from "./model";
@@ -16,15 +17,15 @@ export interface PlannedRepair {
 export async function loadRepairSources(
   services: Services,
   { fileId, targetWorkoutUuid }: Pick<RepairJobSetup, "fileId" | "targetWorkoutUuid">,
-  { signal }: TaskOptions = {},
+  options?: TaskOptions,
 ): Promise<RepairSources> {
-  const task = services.createTask({ signal });
+  const task = services.createTask(scaleProgress(options, 0, 0.5));
   return {
     file: fileId === null ? null : await loadRepairFile(services, fileId, task),
     recording:
       targetWorkoutUuid === null
         ? null
-        : await loadRecording(services, targetWorkoutUuid, { signal }),
+        : await loadRecording(services, targetWorkoutUuid, scaleProgress(options, 0.5, 1)),
   };
 }
 
@@ -34,13 +35,13 @@ export async function planRepair(
   job: RepairJob,
   options?: TaskOptions,
 ): Promise<PlannedRepair> {
-  const sources = await loadRepairSources(services, job, options);
+  const sources = await loadRepairSources(services, job, scaleProgress(options, 0, 0.4));
   const capabilities = services.healthStore.getCapabilities(
     sources.recording?.workout ?? { activityType: sources.file?.activityType ?? "other" },
   );
   const plan = await buildRepairPlan(
     { ...sources, repairJobId: job.id, options: job.options, capabilities },
-    createSubtask(services.createTask(options), 0.5, 1),
+    services.createTask(scaleProgress(options, 0.4, 1)),
   );
   return { sources, plan };
 }

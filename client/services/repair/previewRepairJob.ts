@@ -3,6 +3,7 @@ import { getNextJobState } from "@/lib/repair/jobState";
 import type { TaskOptions } from "@/lib/task";
 import { trackEvent } from "../analytics/trackEvent";
 import { selectJob, updateJobRow } from "../database/jobTable";
+import { scaleProgress } from "../scaleProgress";
 import type { Services } from "../services";
 import { findPossiblyHiddenData, type HiddenDataKind } from "./hiddenData";
 import { isJobEditable, type RepairJob } from "./model";
@@ -26,7 +27,12 @@ export async function previewRepairJob(
   jobId: string,
   options?: TaskOptions,
 ): Promise<RepairPreview> {
-  const planned = await planRepair(services, await selectJob(services.database, jobId), options);
+  const planned = await planRepair(
+    services,
+    await selectJob(services.database, jobId),
+    scaleProgress(options, 0, 0.8),
+  );
+  options?.onProgress?.(0.8);
   const readyPlan = planned.plan.status === "ready" ? planned.plan : null;
   const route = readyPlan?.draft.route;
   const thumbnail = route ? await buildThumbnail(route, [], services.createTask(options)) : null;

@@ -9,6 +9,7 @@ import { selectJob, updateJobRow } from "../database/jobTable";
 import { deletePendingRollback, insertPendingRollback } from "../database/pendingRollbackTable";
 import { upsertWorkoutRefs } from "../database/workoutRefTable";
 import { assertWriteGranted } from "../health/repairTag";
+import { scaleProgress } from "../scaleProgress";
 import type { Services } from "../services";
 import { loadRecording } from "../workouts/readWorkout";
 import { RepairError, type JobError, type RepairJob } from "./model";
@@ -46,8 +47,9 @@ async function runWrite(
     // What another job left would count as an existing replacement.
     await runPendingRollbacks(services);
     if (!(await hasStoredWorkout(services, jobId))) {
-      const plan = await prepareWrite(services, job, options);
-      await commitWrite(services, job, plan, await saveDraft(services, plan.draft, options));
+      const plan = await prepareWrite(services, job, scaleProgress(options, 0, 0.3));
+      const workout = await saveDraft(services, plan.draft, scaleProgress(options, 0.3, 1));
+      await commitWrite(services, job, plan, workout);
     }
   } catch (error) {
     await abortWrite(services, job, error);
@@ -69,9 +71,9 @@ function beginWrite(services: Services, jobId: string): Promise<RepairJob> {
 async function prepareWrite(
   services: Services,
   job: RepairJob,
-  { signal }: TaskOptions,
+  options: TaskOptions,
 ): Promise<ReadyRepair> {
-  const outcome = await checkWrite(services, job, { signal });
+  const outcome = await checkWrite(services, job, options);
   if (typeof outcome === "string") {
     throw new RepairError(outcome, `Job ${job.id} has the write conflict ${outcome}.`);
   }
@@ -89,10 +91,10 @@ async function saveDraft(
   await task.yieldIfDue();
   const { repairJobId, originalUuid, startMs } = draft;
   await insertPendingRollback(services.database, { repairJobId, originalUuid, startMs });
-  const uuid = await services.healthStore.saveWorkout(draft, createSubtask(task, 0, 0.9));
+  const uuid = await services.healthStore.saveWorkout(draft, createSubtask(task, 0, 0.8));
 
-  const recording = await loadRecording(services, uuid, { signal: options.signal });
-  const mismatches = await compareWithDraft(draft, recording, createSubtask(task, 0.9, 1));
+  const recording = await loadRecording(services, uuid, scaleProgress(options, 0.8, 0.95));
+  const mismatches = await compareWithDraft(draft, recording, createSubtask(task, 0.95, 1));
   if (mismatches.length > 0) {
     throw new RepairError("verificationFailed", `Workout ${uuid} differs: ${mismatches}.`, {
       details: { mismatches },

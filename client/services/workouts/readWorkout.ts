@@ -1,4 +1,4 @@
-import type { TaskContext, TaskOptions } from "@/lib/task";
+import { createSubtask, type TaskContext, type TaskOptions } from "@/lib/task";
 import type { Track } from "@/lib/track/model";
 import {
   SAMPLE_TYPES,
@@ -7,6 +7,7 @@ import {
   type WorkoutRecording,
   type WorkoutSamples,
 } from "@/lib/workout/model";
+import { getSampleCount, sumSeries } from "@/lib/workout/series";
 import type { HealthStore } from "../health/healthStore";
 import { replaceDeniedRead } from "../health/replaceDeniedRead";
 import { createNotFoundError } from "../health/storeAdapter";
@@ -18,6 +19,7 @@ import { analyzeRoute, type AnalyzedRoute } from "./routeSummary";
 
 export interface WorkoutDetails extends Omit<WorkoutListItem, "routeSummary">, AnalyzedRoute {
   heartRate: SampleSeries | null;
+  averageHeartRate: number | null;
 }
 
 /** Rejects with `workoutNotFound` for an unknown `uuid`. */
@@ -35,13 +37,13 @@ export async function loadWorkoutDetails(
 ): Promise<WorkoutDetails> {
   const task = services.createTask(options);
   const [item] = await cacheWorkouts(services, [await getWorkout(services, uuid)]);
-  return {
-    ...item,
-    ...(await analyzeRoute(services, item.workout, task)),
-    heartRate: await services.healthStore
-      .getSamples(uuid, "heartRate", task)
-      .catch(replaceDeniedRead(null)),
-  };
+  const analyzedRoute = await analyzeRoute(services, item.workout, createSubtask(task, 0, 0.9));
+  const heartRate = await services.healthStore
+    .getSamples(uuid, "heartRate", createSubtask(task, 0.9, 1))
+    .catch(replaceDeniedRead(null));
+  const averageHeartRate =
+    heartRate && (await sumSeries(heartRate, task)) / getSampleCount(heartRate);
+  return { ...item, ...analyzedRoute, heartRate, averageHeartRate };
 }
 
 /** Rejects if any part cannot be read, because a replacement built without it would lose data. */
@@ -52,11 +54,14 @@ export async function loadRecording(
 ): Promise<WorkoutRecording> {
   const task = services.createTask(options);
   const workout = await getWorkout(services, uuid);
-  const route = await readRoute(services.healthStore, uuid, task);
+  const route = await readRoute(services.healthStore, uuid, createSubtask(task, 0, 0.5));
   const samples: WorkoutSamples = {};
-  for (const type of SAMPLE_TYPES) {
+  const step = 0.5 / SAMPLE_TYPES.length;
+  for (const [index, type] of SAMPLE_TYPES.entries()) {
+    const seriesTask = createSubtask(task, 0.5 + index * step, 0.5 + (index + 1) * step);
+    seriesTask.reportProgress(0);
     await task.yieldIfDue();
-    const series = await services.healthStore.getSamples(uuid, type, task);
+    const series = await services.healthStore.getSamples(uuid, type, seriesTask);
     if (series) samples[type] = series;
   }
   return { workout, route, samples };

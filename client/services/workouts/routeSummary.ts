@@ -1,5 +1,5 @@
 import { buildThumbnail } from "@/lib/drawing/thumbnail";
-import type { TaskContext, TaskOptions } from "@/lib/task";
+import { createSubtask, type TaskContext, type TaskOptions } from "@/lib/task";
 import { analyzeTrack } from "@/lib/track/analyzeTrack";
 import type { TrackAnalysis } from "@/lib/track/types";
 import type { Workout } from "@/lib/workout/model";
@@ -42,9 +42,13 @@ export async function analyzeRoute(
   workout: Workout,
   task: TaskContext,
 ): Promise<AnalyzedRoute> {
-  const route = await services.healthStore.getRoute(workout.uuid, task);
+  const route = await services.healthStore.getRoute(workout.uuid, createSubtask(task, 0, 0.3));
+  task.reportProgress(0.3);
   const track = route.status === "available" ? route.track : null;
-  const analysis = track && (await analyzeTrack(track, workout.activityType, task, workout));
+  const analysis =
+    track &&
+    (await analyzeTrack(track, workout.activityType, createSubtask(task, 0.3, 0.8), workout));
+  task.reportProgress(0.8);
   const routeSummary: RouteSummary = {
     status: route.status,
     thumbnail: track && analysis && (await buildThumbnail(track, analysis.spikes, task)),

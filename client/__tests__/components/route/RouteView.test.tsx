@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import type { ComponentProps } from "react";
 
 import { RouteView } from "@/components/route/RouteView";
-import { UnitsContext } from "@/context/UnitsContext";
+import { FormatterProvider } from "@/context/FormatterContext";
 import { findGaps } from "@/lib/track/gaps";
 import { renderWithProviders } from "@test/renderWithProviders";
 import { task } from "@test/task";
@@ -34,9 +34,9 @@ test("a track without positions says that it has no route", async () => {
 
 test("the scale bar uses the athlete's units", async () => {
   await renderWithProviders(
-    <UnitsContext value="imperial">
+    <FormatterProvider units="imperial">
       <TestRoute />
-    </UnitsContext>,
+    </FormatterProvider>,
   );
   expect(await screen.findByText("200 ft", { includeHiddenElements: true })).toBeOnTheScreen();
 });

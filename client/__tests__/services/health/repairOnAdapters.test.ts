@@ -21,7 +21,7 @@ const FILE_TRACK = buildTrack({
   power: 240,
 });
 /** A write reports at least this much on both stores once its last samples are sent. */
-const LAST_BATCH_PROGRESS = 0.71;
+const LAST_BATCH_PROGRESS = 0.74;
 const PAUSE = createRange(500, 530);
 
 /** Has a dropout and a spike, and no position at the workout's end, as Health Connect requires. */

@@ -107,7 +107,7 @@ describe("failure", () => {
     expect(listWrittenWorkouts(services)).toEqual([]);
   });
 
-  test.each([0.1, 0.9])("rolls back a cancellation at progress %d", async (abortFraction) => {
+  test.each([0.1, 0.5, 0.9])("rolls back a cancellation at progress %d", async (abortFraction) => {
     const { id } = await createPreviewedJob(services);
     const controller = new AbortController();
     const job = await writeRepairJob(services, id, {
