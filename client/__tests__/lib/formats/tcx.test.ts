@@ -41,6 +41,12 @@ it("reads running cadence", async () => {
   expect([...(await readFile(formatCourse(point))).track.cadence]).toEqual([88]);
 });
 
+it("continues the segment after a record that has a heading named course", async () => {
+  const point =
+    "<Trackpoint><Cadence>88</Cadence><Extensions><course>90</course></Extensions></Trackpoint>";
+  expect((await readFile(formatCourse(point.repeat(2)))).track.segmentStartIndexes).toEqual([0]);
+});
+
 it("continues the segment across laps", async () => {
   const { track } = await readFile(buildTcxFile([[buildRecords(2)], [buildRecords(2)]]));
   expect(track.segmentStartIndexes).toEqual([0]);

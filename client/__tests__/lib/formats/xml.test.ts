@@ -51,6 +51,7 @@ const SPELLINGS: Record<string, string | Uint8Array> = {
   "a second time element": DOCUMENT.replace("<hr>", "<time>1999-01-01T00:00:00Z</time><hr>"),
   "a child element named lat": DOCUMENT.replace("<time>", "<lat>1</lat><time>"),
   "quotes in a point's text": DOCUMENT.replace("<time>", `<cmt>"a" lat='1'</cmt><time>`),
+  "an unread value before a sensor": DOCUMENT.replace("<hr>", "<atemp>21</atemp><hr>"),
   "attributes on values": DOCUMENT.replace("<hr>", '<hr unit="bpm">'),
   "self-closing points": DOCUMENT.replace('"></trkpt>', '"/>'),
   "a DOCTYPE": DOCUMENT.replace("<gpx", '<!DOCTYPE gpx SYSTEM "gpx.dtd"><gpx'),

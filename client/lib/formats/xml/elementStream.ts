@@ -38,7 +38,9 @@ function decodeText(rawText: string): string {
  * Reports the elements of consecutive batches to `handler` as one document. fast-xml-parser reads
  * each batch inside placeholders for the open elements, and its callbacks stand in for a tree.
  */
-export class ElementStream {
+export class ElementStream<Handler extends ElementHandler> {
+  /** Null until the root element starts. */
+  handler: Handler | null = null;
   /** Starts with "" for the document. */
   private readonly openNames = [""];
   /** Text of the innermost open element; null once it has a child. */
@@ -46,7 +48,7 @@ export class ElementStream {
   private remainingAncestorCount = 0;
   private foldedLeaves: { name: string; text: string }[] = [];
   private readonly localNames = new Map<string, string>();
-  private readonly handler: ElementHandler;
+  private readonly createHandler: (rootName: string) => Handler;
 
   private readonly parser = new XMLParser({
     preserveOrder: true,
@@ -71,8 +73,8 @@ export class ElementStream {
     },
   });
 
-  constructor(handler: ElementHandler) {
-    this.handler = handler;
+  constructor(createHandler: (rootName: string) => Handler) {
+    this.createHandler = createHandler;
   }
 
   get hasOpenElements(): boolean {
@@ -105,18 +107,19 @@ export class ElementStream {
       });
     }
     const name = this.getLocalName(qualifiedName);
+    this.handler ??= this.createHandler(name);
     this.handler.onElementStart(name, attributes, this.openNames[depth - 2]);
     this.openNames.push(name);
     this.leafText = "";
-    if (this.foldedLeaves.length > 0) this.reportFoldedLeaves(name);
+    if (this.foldedLeaves.length > 0) this.reportFoldedLeaves(this.handler, name);
   }
 
-  private reportFoldedLeaves(parentName: string): void {
+  private reportFoldedLeaves(handler: Handler, parentName: string): void {
     for (let index = 0; index < this.foldedLeaves.length; index++) {
       const leaf = this.foldedLeaves[index];
       const name = this.getLocalName(leaf.name);
-      this.handler.onElementStart(name, NO_ATTRIBUTES, parentName);
-      this.handler.onElementEnd(name, decodeText(leaf.text), parentName);
+      handler.onElementStart(name, NO_ATTRIBUTES, parentName);
+      handler.onElementEnd(name, decodeText(leaf.text), parentName);
     }
     this.foldedLeaves = [];
     this.leafText = null;
@@ -143,7 +146,7 @@ export class ElementStream {
       const name = openNames.pop() as string;
       const text = this.leafText ? decodeText(this.leafText) : "";
       this.leafText = null;
-      this.handler.onElementEnd(name, text, openNames[openNames.length - 1]);
+      this.handler?.onElementEnd(name, text, openNames[openNames.length - 1]);
     }
   }
 }

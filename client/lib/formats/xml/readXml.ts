@@ -24,15 +24,8 @@ export async function readXml(
   const decoder = createDecoder(head);
   assertStartsWithMarkup(decoder.decode(head), head.length === bytes.length);
 
-  let handler = null as RecordHandler | null;
   const splitter = new BatchSplitter();
-  const stream = new ElementStream({
-    onElementStart(name, attributes, parentName) {
-      handler ??= createHandler(name);
-      handler.onElementStart(name, attributes, parentName);
-    },
-    onElementEnd: (name, text, parentName) => handler?.onElementEnd(name, text, parentName),
-  });
+  const stream = new ElementStream(createHandler);
   const parseChunk = (startIndex: number, endIndex: number): void => {
     const chunk = decoder.decode(bytes.subarray(startIndex, endIndex), { stream: true });
     stream.parseBatch(splitter.takeBatch(chunk));
@@ -42,6 +35,7 @@ export async function readXml(
   const lastTag = splitter.takeFinalBatch();
   stream.parseBatch(lastTag);
 
+  const { handler } = stream;
   if (!handler) throw new ImportError("malformedXml", "The document has no root element.");
   if (stream.hasOpenElements && ROOT_END_TAG.test(lastTag)) {
     throw new ImportError("malformedXml", "A start tag has no end tag.");

@@ -26,6 +26,10 @@ export abstract class RecordHandler implements ElementHandler {
   abstract onElementStart(name: string, attributes: XmlAttributes, parentName: string): void;
   abstract getContent(): XmlContent;
 
+  protected get hasOpenRecord(): boolean {
+    return this.openRecord !== null;
+  }
+
   onElementEnd(name: string, text: string, parentName: string): void {
     const { openRecord } = this;
     if (!openRecord) {

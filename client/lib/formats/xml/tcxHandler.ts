@@ -31,6 +31,8 @@ export class TcxHandler extends RecordHandler {
         );
       case "activity":
       case "course":
+        // Inside a record, "course" is a heading.
+        if (this.hasOpenRecord) return;
         this.sport ||= getAttribute(attributes, "Sport");
         return this.records.breakSegment();
       case "lap":
