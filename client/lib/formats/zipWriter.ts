@@ -4,6 +4,8 @@ import type { AppendBytes } from "./bytes";
 
 /** The fastest level; GPX still shrinks to about a seventh. */
 const COMPRESSION_LEVEL = 1;
+/** Leaves the output standard, but makes fflate deflate from the first 8 KiB, not 96 KiB at once. */
+const EMPTY_DICTIONARY = new Uint8Array(0);
 
 export interface ZipWriter {
   /** Await each call before the next. If `writeContent` throws, discard the archive. */
@@ -22,7 +24,10 @@ export function createZipWriter(appendBytes: AppendBytes): ZipWriter {
   });
   return {
     async addFile(fileName, writeContent) {
-      const entry = new ZipDeflate(fileName, { level: COMPRESSION_LEVEL });
+      const entry = new ZipDeflate(fileName, {
+        level: COMPRESSION_LEVEL,
+        dictionary: EMPTY_DICTIONARY,
+      });
       archive.add(entry);
       await writeContent((bytes) => entry.push(bytes));
       entry.push(new Uint8Array(0), true);

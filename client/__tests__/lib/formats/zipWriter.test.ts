@@ -18,6 +18,14 @@ it("streams files that unzip to their names and content", async () => {
   expect(files).toEqual(mapValues(parts, (texts) => texts.join("")));
 });
 
+it("deflates an entry's first 10 KB at once", async () => {
+  const appendOutput = jest.fn();
+  await createZipWriter(appendOutput).addFile("a.gpx", async (appendBytes) => {
+    appendBytes(new Uint8Array(10_000));
+    expect(appendOutput).toHaveBeenCalled();
+  });
+});
+
 it("rejects with the error of a failed write", async () => {
   const error = new Error("The disk is full.");
   const writer = createZipWriter(() => {
