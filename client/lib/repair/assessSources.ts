@@ -1,5 +1,5 @@
 import type { TaskContext } from "../task";
-import { computeStatistics } from "../track/statistics";
+import { measureSteps, sumValues } from "../track/steps";
 import { createActiveClock } from "../workout/activeClock";
 import type { WorkoutRecording } from "../workout/model";
 import { DISTANCE_TOLERANCE } from "./findings";
@@ -82,7 +82,7 @@ async function findRouteDefects(
   const points = await selectPoints(track, task);
   const clock = createActiveClock(recording.workout);
   const gaps = await findRouteGaps(points, activityType, clock, task);
-  const { distanceM } = await computeStatistics(recording.route, activityType, task);
+  const distanceM = await sumValues((await measureSteps(recording.route, task)).distanceM, task);
   return {
     hasSpikes: removedSpikes.length > 0,
     hasSignalLoss: gaps.some((gap) => gap.isSignalLoss),

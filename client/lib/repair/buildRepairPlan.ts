@@ -1,6 +1,7 @@
 import type { TaskContext } from "../task";
+import { measureElevationGain } from "../track/elevation";
 import { getRecordCount, type Track } from "../track/model";
-import { computeStatistics } from "../track/statistics";
+import { measureSteps, sumValues } from "../track/steps";
 import type { WorkoutDraft } from "../workout/model";
 import { sumSeries } from "../workout/series";
 import { summarizeWorkout } from "../workout/summary";
@@ -102,6 +103,6 @@ async function findElevationGainM(
 ): Promise<number | null> {
   const watchGainM = attributes.elevationGainM;
   if (!route || (watchGainM && !options.shouldExtendToFile)) return watchGainM;
-  const { elevationGainM } = await computeStatistics(route, attributes.activityType, task);
-  return elevationGainM === null ? watchGainM : Math.max(elevationGainM, watchGainM ?? 0);
+  const gainsM = await measureElevationGain(await measureSteps(route, task), task);
+  return gainsM ? Math.max(await sumValues(gainsM, task), watchGainM ?? 0) : watchGainM;
 }

@@ -11,6 +11,8 @@ import { computeColumn } from "./records";
 const SAMPLE_DURATION_MS = 10_000;
 /** Samples get longer in a workout of more than about five days. */
 const MAX_SAMPLE_COUNT = 50_000;
+/** Each sample needs a binary search. */
+const SAMPLE_CHUNK_SIZE = 512;
 
 /** An amount, such as distance, against active time. Both columns are non-decreasing. */
 export interface RunningTotal {
@@ -100,14 +102,17 @@ export async function sampleRunningTotal(
   const builder = createSeriesBuilder(Math.ceil(clock.durationMs / durationMs) + intervals.length);
   for (const interval of intervals) {
     const sampleCount = Math.ceil((interval.endMs - interval.startMs) / durationMs);
-    await forEachChunk(task, sampleCount, (startIndex, endIndex) => {
+    let startTotal = getTotal(interval.startMs);
+    const appendSamples = (startIndex: number, endIndex: number): void => {
       for (let index = startIndex; index < endIndex; index++) {
         const startMs = interval.startMs + index * durationMs;
         const endMs = Math.min(startMs + durationMs, interval.endMs);
-        const amount = getTotal(endMs) - getTotal(startMs);
-        if (amount > 0) builder.append(startMs, endMs, amount);
+        const endTotal = getTotal(endMs);
+        if (endTotal > startTotal) builder.append(startMs, endMs, endTotal - startTotal);
+        startTotal = endTotal;
       }
-    });
+    };
+    await forEachChunk(task, sampleCount, appendSamples, SAMPLE_CHUNK_SIZE);
   }
   return builder.build();
 }

@@ -20,6 +20,7 @@ export async function getCadenceFactor(
   activityType: ActivityType,
   task: TaskContext,
 ): Promise<1 | 2> {
+  if (!(activityType in GAIT_SPEEDS_MPS)) return 1;
   return inferCadenceFactor(await measureSteps(track, task), activityType, task);
 }
 

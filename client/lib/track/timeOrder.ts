@@ -1,7 +1,7 @@
 import sortedIndex from "lodash/sortedIndex";
 
 import { forEachChunk, type TaskContext } from "../task";
-import { getSegmentRange, type Track } from "./model";
+import { getRecordCount, getSegmentRange, type Track } from "./model";
 import {
   findPresentIndexes,
   findSegmentIndex,
@@ -21,13 +21,16 @@ const SEARCH_CHUNK_SIZE = 1024;
  * moved, because moving it would make the route double back.
  */
 export async function sortByTime(track: Track, task: TaskContext): Promise<Track> {
-  const sortedTrack = await selectRecords(track, await findTimeOrder(track, task), task);
-  const { timeMs } = sortedTrack;
-  await forEachChunk(task, timeMs.length, (startIndex, endIndex) => {
-    for (let index = startIndex; index < endIndex; index++)
-      timeMs[index] = Math.floor(timeMs[index]);
+  const indexes = await findTimeOrder(track, task);
+  const timeMs = new Float64Array(indexes.length);
+  let isInOrder = indexes.length === getRecordCount(track);
+  await forEachChunk(task, indexes.length, (startOffset, endOffset) => {
+    for (let offset = startOffset; offset < endOffset; offset++) {
+      timeMs[offset] = Math.floor(track.timeMs[indexes[offset]]);
+      isInOrder &&= indexes[offset] === offset;
+    }
   });
-  return sortedTrack;
+  return { ...(isInOrder ? track : await selectRecords(track, indexes, task)), timeMs };
 }
 
 /** Returns the indexes of the records that `sortByTime` keeps, in its order. */

@@ -27,15 +27,23 @@ export function createActiveClock(workout: TimeRange & { pauses: TimeRange[] }):
     durationMs += endMs - startMs;
   }
 
+  // Callers step through ascending times, so the previous result usually spares the search.
+  let lastIndex = 0;
+  const findIntervalIndex = (timeMs: number): number => {
+    const nextStartMs = startTimesMs[lastIndex + 1] ?? Infinity;
+    if (timeMs >= startTimesMs[lastIndex] && timeMs < nextStartMs) return lastIndex;
+    return (lastIndex = sortedLastIndex(startTimesMs, timeMs) - 1);
+  };
+
   return {
     intervals,
     durationMs,
     isActive(timeMs) {
-      const index = sortedLastIndex(startTimesMs, timeMs) - 1;
+      const index = findIntervalIndex(timeMs);
       return index >= 0 && timeMs <= endTimesMs[index];
     },
     toActiveMs(timeMs) {
-      const index = sortedLastIndex(startTimesMs, timeMs) - 1;
+      const index = findIntervalIndex(timeMs);
       if (index < 0) return 0;
       return activeStartsMs[index] + Math.min(timeMs, endTimesMs[index]) - startTimesMs[index];
     },

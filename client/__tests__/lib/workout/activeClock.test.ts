@@ -12,6 +12,10 @@ test("active time stands still during a pause and outside the bounds", () => {
   ]);
 });
 
+test("active time does not depend on the order of the calls", () => {
+  expect([160, 110, 0, 150, 149].map(clock.toActiveMs)).toEqual([30, 10, 0, 20, 20]);
+});
+
 test("toTimeMs skips the pause", () => {
   expect([10, 20, 30].map(clock.toTimeMs)).toEqual([110, 150, 160]);
 });

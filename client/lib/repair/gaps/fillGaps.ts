@@ -66,14 +66,21 @@ export async function fillGaps(
 
 /** Each part continues the segment of the part before it. */
 async function joinParts(parts: Track[], task: TaskContext): Promise<Track> {
-  const joined = allocateTrack(parts.reduce((sum, part) => sum + getRecordCount(part), 0));
+  const recordCount = parts.reduce((sum, part) => sum + getRecordCount(part), 0);
+  const joined: Track = { ...allocateTrack(0), segmentStartIndexes: recordCount > 0 ? [0] : [] };
+  for (const column of TRACK_COLUMNS) {
+    joined[column] = new Float64Array(recordCount);
+    await task.yieldIfDue();
+  }
   let offset = 0;
   for (const part of parts) {
-    for (const column of TRACK_COLUMNS) joined[column].set(part[column], offset);
+    for (const column of TRACK_COLUMNS) {
+      joined[column].set(part[column], offset);
+      await task.yieldIfDue();
+    }
     for (const index of part.segmentStartIndexes.slice(1))
       joined.segmentStartIndexes.push(offset + index);
     offset += getRecordCount(part);
-    await task.yieldIfDue();
   }
   return joined;
 }
