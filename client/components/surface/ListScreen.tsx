@@ -56,7 +56,9 @@ export function ListScreen({
         ref={listRef}
         sections={sections}
         stickySectionHeadersEnabled={false}
-        windowSize={7}
+        windowSize={5}
+        // A batch is one task, and a row with a swipe action takes about 7 ms without a JIT.
+        maxToRenderPerBatch={4}
         contentContainerStyle={padding}
         ListHeaderComponent={<View style={styles.block}>{before}</View>}
         ListFooterComponent={

@@ -1,10 +1,12 @@
-import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActivityTypePills } from "@/components/controls/ActivityTypePills";
+import { ProgressSheet } from "@/components/feedback/ProgressSheet";
 import { Sheet } from "@/components/surface/Sheet";
 import { useServices } from "@/context/ServicesContext";
+import { useCancellableMutation } from "@/hooks/useCancellableMutation";
+import { useIsSlow } from "@/hooks/useIsSlow";
 import type { ActivityType } from "@/lib/track/model";
 import { setFileActivityType } from "@/services/files/editFile";
 import type { StoredFile } from "@/services/files/model";
@@ -18,13 +20,23 @@ export function ActivityTypeSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const saving = useMutation({
-    mutationFn: (activityType: ActivityType) =>
-      setFileActivityType(services, file.id, activityType),
-    meta: { invalidates: ["files", "jobs"] },
-    onSuccess: onDismiss,
-  });
+  const saving = useCancellableMutation(
+    (activityType: ActivityType, options) =>
+      setFileActivityType(services, file.id, activityType, options),
+    { meta: { invalidates: ["files", "jobs"] }, onSuccess: onDismiss },
+  );
+  const isSlow = useIsSlow(saving.isPending);
   const title = t("fileDetail.activityType");
+  if (isSlow) {
+    return (
+      <ProgressSheet
+        title={title}
+        label={t("fileDetail.updating")}
+        fraction={saving.progress}
+        onCancel={saving.cancel}
+      />
+    );
+  }
   return (
     <Sheet title={title} message={t("fileDetail.activityTypeHint")} onDismiss={onDismiss}>
       <ActivityTypePills

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
@@ -38,6 +38,8 @@ export function SegmentContent({
     () => <SegmentCharts segment={segment} activityType={activityType} onScrub={setMarkerIndex} />,
     [segment, activityType],
   );
+  // A deferred render yields between the charts, which together would block the UI.
+  const deferredCharts = useDeferredValue<ReactNode>(charts, null);
 
   return (
     <ScrollScreen
@@ -72,7 +74,7 @@ export function SegmentContent({
           message={t("fileDetail.segmentExcluded")}
         />
       )}
-      {charts}
+      {deferredCharts}
     </ScrollScreen>
   );
 }
