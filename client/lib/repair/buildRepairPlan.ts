@@ -1,3 +1,4 @@
+import type { IndexRange } from "../ranges";
 import type { TaskContext } from "../task";
 import { measureElevationGain } from "../track/elevation";
 import { getRecordCount, type Track } from "../track/model";
@@ -47,12 +48,25 @@ export async function buildRepairPlan(input: RepairInput, task: TaskContext): Pr
     timelines,
     before: recording && summarizeWorkout(recording.workout, recording.route, recording.samples),
     after: summarizeWorkout(draft, draft.route, draft.samples),
-    filledRanges: route.filledTimeRanges
-      .map((range) => findIndexRange(writtenPoints, range))
-      .filter(({ startIndex, endIndex }) => startIndex < endIndex),
+    filledRanges: await findFilledRanges(writtenPoints, route, task),
     warnings,
     notes: listNotes(route, draft),
   };
+}
+
+/** Omits a filled part of which `points`, a reduced route, has no point left. */
+async function findFilledRanges(
+  points: Track,
+  { filledTimeRanges }: Route,
+  task: TaskContext,
+): Promise<IndexRange[]> {
+  const ranges: IndexRange[] = [];
+  for (const timeRange of filledTimeRanges) {
+    const range = findIndexRange(points, timeRange);
+    if (range.startIndex < range.endIndex) ranges.push(range);
+    await task.yieldIfDue();
+  }
+  return ranges;
 }
 
 function findRouteBlocker({ options, clock }: RepairContext, route: Route): RepairBlocker | null {
