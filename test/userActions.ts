@@ -92,3 +92,8 @@ export async function expectLabel(label: Name): Promise<void> {
 export function expectNoText(text: Name): Promise<void> {
   return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }
+
+/** Simulates "Open in Routemend" while the app is running. */
+export function openFromAnotherApp(services: TestServices, source: FileSource): Promise<void> {
+  return dispatchEvent(() => services.fileAccess.openFile(source));
+}

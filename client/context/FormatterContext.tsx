@@ -1,7 +1,8 @@
 import { useCalendars, useLocales } from "expo-localization";
 import { createContext, useMemo, type PropsWithChildren, type ReactElement } from "react";
 
-import { createFormatter, type Formatter, type Units } from "@/locales/formatter";
+import { createFormatter, type Formatter } from "@/locales/formatter";
+import type { UnitSystem } from "@/services/settings/settingsStore";
 
 export const FormatterContext = createContext<Formatter | null>(null);
 
@@ -9,7 +10,7 @@ export const FormatterContext = createContext<Formatter | null>(null);
 export function FormatterProvider({
   units,
   children,
-}: PropsWithChildren<{ units: Units }>): ReactElement {
+}: PropsWithChildren<{ units: UnitSystem }>): ReactElement {
   const [{ languageTag }] = useLocales();
   const [{ uses24hourClock }] = useCalendars();
   const formatter = useMemo(

@@ -1,5 +1,11 @@
-import { createContext, useContext, type PropsWithChildren, type ReactElement } from "react";
-import { useColorScheme } from "react-native";
+import {
+  createContext,
+  useContext,
+  useEffect,
+  type PropsWithChildren,
+  type ReactElement,
+} from "react";
+import { Appearance as SystemAppearance, useColorScheme } from "react-native";
 
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "@/constants/palettes";
 import type { Appearance } from "@/services/settings/settingsStore";
@@ -11,6 +17,11 @@ export function PaletteProvider({
   appearance,
   children,
 }: PropsWithChildren<{ appearance: Appearance }>): ReactElement {
+  // Also applies to what the system draws: the share sheet, the keyboard and header buttons.
+  useEffect(
+    () => SystemAppearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
+    [appearance],
+  );
   const systemScheme = useColorScheme();
   const scheme = appearance === "system" ? systemScheme : appearance;
   return (

@@ -51,16 +51,17 @@ export function useWorkoutDetails(uuid: string): TaskQuery<WorkoutDetails> {
   });
 }
 
-/** Reads the route only while its row is mounted. Undefined until the route has been read. */
-export function useRouteSummary({
-  workout,
-  routeSummary,
-}: WorkoutListItem): RouteSummary | undefined {
+/** Reads the route only while its row is mounted. `summary` is undefined until then. */
+export function useRouteSummary({ workout, routeSummary }: WorkoutListItem): {
+  summary: RouteSummary | undefined;
+  isUnreadable: boolean;
+} {
   const services = useServices();
   const query = useQuery({
     queryKey: ["health", "routeSummary", workout.uuid],
     enabled: routeSummary === null,
     queryFn: ({ signal }) => loadRouteSummary(services, workout, { signal }),
   });
-  return routeSummary ?? query.data;
+  const summary = routeSummary ?? query.data;
+  return { summary, isUnreadable: !summary && query.isError };
 }

@@ -18,5 +18,6 @@ export function useHeaderButton(icon: IconName, label: string, onPress: (() => v
         ? () => <IconButton icon={icon} label={label} onPress={onPress} />
         : undefined,
     });
+    return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, icon, label, onPress]);
 }

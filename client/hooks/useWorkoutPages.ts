@@ -10,7 +10,7 @@ import {
 } from "@/services/workouts/listFilteredWorkouts";
 import type { WorkoutListItem } from "@/services/workouts/model";
 
-export const RECENT_DAY_COUNT = 90;
+const RECENT_DAY_COUNT = 90;
 
 interface WorkoutPage {
   items: WorkoutListItem[];

@@ -1,14 +1,14 @@
 import { t } from "i18next";
+import moment from "moment";
 
 import type { TimeRange } from "@/lib/ranges";
 import type { ActivityType } from "@/lib/track/model";
 import { isOnFoot } from "@/lib/workout/model";
-
-export type Units = "metric" | "imperial";
+import type { UnitSystem } from "@/services/settings/settingsStore";
 
 const METERS_PER_FOOT = 0.3048;
-const METERS_PER_LONG_UNIT: Record<Units, number> = { metric: 1000, imperial: 1609.344 };
-const METERS_PER_SHORT_UNIT: Record<Units, number> = { metric: 1, imperial: METERS_PER_FOOT };
+const METERS_PER_LONG_UNIT: Record<UnitSystem, number> = { metric: 1000, imperial: 1609.344 };
+const METERS_PER_SHORT_UNIT: Record<UnitSystem, number> = { metric: 1, imperial: METERS_PER_FOOT };
 /** Below this many kilometers or miles, a distance is shown in meters or feet. */
 const MIN_LONG_DISTANCE = 0.1;
 /** Slower than this, a pace is too large to mean anything. */
@@ -17,7 +17,7 @@ const MIN_PACE_SPEED_MPS = 0.2;
 const MAX_PLAIN_SECONDS = 99;
 
 export interface FormatterOptions {
-  units: Units;
+  units: UnitSystem;
   languageTag: string;
   /** Null follows the locale. */
   uses24HourClock: boolean | null;
@@ -31,7 +31,7 @@ export interface Measurement {
 }
 
 export interface Formatter {
-  units: Units;
+  units: UnitSystem;
   formatInteger(value: number): string;
   formatPercent(fraction: number): string;
   formatDistance(meters: number): Measurement;
@@ -44,7 +44,7 @@ export interface Formatter {
   formatHeartRate(beatsPerMinute: number): Measurement;
   formatEnergy(kilocalories: number): Measurement;
   /** "1:03:10" or "39:21". */
-  formatClock(seconds: number): string;
+  formatElapsedTime(seconds: number): string;
   /** "5 min 6 s": the two largest units. */
   formatDuration(seconds: number): string;
   /** "+44 s" or "−2 h". */
@@ -62,13 +62,11 @@ function createMeasurement(value: string, unit: string): Measurement {
   return { value, unit, text: `${value}\u00A0${unit}` };
 }
 
-function formatClock(seconds: number): string {
-  const total = Math.round(seconds);
-  const hours = Math.floor(total / 3600);
-  const minutes = Math.floor((total % 3600) / 60);
-  const paddedSeconds = String(total % 60).padStart(2, "0");
-  if (hours === 0) return `${minutes}:${paddedSeconds}`;
-  return `${hours}:${String(minutes).padStart(2, "0")}:${paddedSeconds}`;
+function formatElapsedTime(seconds: number): string {
+  const duration = moment.duration(Math.round(seconds), "seconds");
+  const fields = [Math.floor(duration.asHours()), duration.minutes(), duration.seconds()];
+  const [first, ...rest] = fields[0] > 0 ? fields : fields.slice(1);
+  return [first, ...rest.map((field) => String(field).padStart(2, "0"))].join(":");
 }
 
 function formatDuration(seconds: number): string {
@@ -132,7 +130,7 @@ export function createFormatter({
       return createMeasurement(oneDecimal.format(3600 / secondsPerUnit), t(`units.${units}.speed`));
     }
     const isMoving = metersPerSecond >= MIN_PACE_SPEED_MPS;
-    const pace = isMoving ? formatClock(secondsPerUnit) : t("common.noValue");
+    const pace = isMoving ? formatElapsedTime(secondsPerUnit) : t("common.noValue");
     return createMeasurement(pace, t(`units.${units}.pace`));
   }
 
@@ -160,7 +158,7 @@ export function createFormatter({
     formatPower: (watts) => createMeasurement(formatInteger(watts), t("units.watts")),
     formatHeartRate: (rate) => createMeasurement(formatInteger(rate), t("units.beatsPerMinute")),
     formatEnergy: (energy) => createMeasurement(formatInteger(energy), t("units.kilocalories")),
-    formatClock,
+    formatElapsedTime,
     formatDuration,
     formatShift: (seconds) =>
       `${seconds < 0 ? "−" : seconds > 0 ? "+" : ""}${formatDuration(Math.abs(seconds))}`,

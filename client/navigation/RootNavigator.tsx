@@ -66,6 +66,8 @@ export function RootNavigator(): ReactElement {
           )}
           <Stack.Screen
             name="FileDetail"
+            // An opened file gets its own screen, not the one that shows another file.
+            getId={({ params }) => params.fileId}
             getComponent={() => require("@/screens/fileDetail/FileDetailScreen").FileDetailScreen}
             options={{ title: "" }}
           />

@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { Linking } from "react-native";
 
 import { useServices } from "@/context/ServicesContext";
+import type { QueryRoot } from "@/hooks/queryClient";
 import { subscribeToPrivacyRationale } from "@/services/health/privacyRationale";
 import { retryPendingRollbacks } from "@/services/repair/rollback";
 
@@ -18,15 +19,18 @@ export function SystemEventListener(): null {
     [navigation],
   );
 
-  useEffect(
-    () =>
-      focusManager.subscribe((isInForeground) => {
-        if (!isInForeground) return;
+  useEffect(() => {
+    async function refreshAfterRollbacks(roots: QueryRoot[]): Promise<void> {
+      await retryPendingRollbacks(services);
+      for (const root of roots) {
         // A read that is running, such as one behind a system prompt, is not restarted.
-        void queryClient.invalidateQueries({ queryKey: ["health"] }, { cancelRefetch: false });
-        void retryPendingRollbacks(services);
-      }),
-    [services, queryClient],
-  );
+        void queryClient.invalidateQueries({ queryKey: [root] }, { cancelRefetch: false });
+      }
+    }
+    void refreshAfterRollbacks(["jobs"]);
+    return focusManager.subscribe((isInForeground) => {
+      if (isInForeground) void refreshAfterRollbacks(["jobs", "health"]);
+    });
+  }, [services, queryClient]);
   return null;
 }

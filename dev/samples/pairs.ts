@@ -15,7 +15,7 @@ export interface SamplePair {
 }
 
 /** The trainer's clock is this far ahead of the watch's; the correct offset is its negation. */
-export const TRAINER_CLOCK_ERROR_SEC = 47;
+const TRAINER_CLOCK_ERROR_SEC = 47;
 
 /** "Hill repeats": a trainer file with power and cadence, and a watch ride with no route. */
 export async function createIndoorRidePair(

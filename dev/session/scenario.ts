@@ -10,7 +10,7 @@ import { DATASET_NAMES } from "../samples/datasets";
 
 const SCENARIO_KEY = "devScenario";
 
-export const STORE_KINDS = ["appleHealth", "healthConnect", "installRequired", "none"] as const;
+const STORE_KINDS = ["appleHealth", "healthConnect", "installRequired", "none"] as const;
 export type StoreKind = (typeof STORE_KINDS)[number];
 
 /** The field names are also the URL's query parameters. */

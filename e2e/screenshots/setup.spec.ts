@@ -10,7 +10,7 @@ test("setup of a merge", async ({ app }) => {
   await app.pressButton("Auto-align");
   await app.waitForText(/^Matched/);
   await app.capture("41-setup-aligned");
-  await app.pressButton(/Where the data comes from/);
+  await app.pressButton(/Data sources/);
   await app.captureScrolling("42-setup-metric-sources");
   await app.dismissSheet();
   await app.pressButton(/^Hill repeats.*File$/);

@@ -65,7 +65,7 @@ test.each([
   [3790, "1:03:10"],
   [108_000, "30:00:00"],
 ])("%d s on a clock is %s", (seconds, expected) => {
-  expect(getFormatter().formatClock(seconds)).toBe(expected);
+  expect(getFormatter().formatElapsedTime(seconds)).toBe(expected);
 });
 
 test.each([

@@ -20,12 +20,11 @@ async function mergeIndoorRide() {
   await importSources(services, toFileSource(file));
   await pressButtons("Use in repair", "Preview", "Write to Health");
   await expectText("Saved to Health");
-  return { services, file };
+  return { services, file, original };
 }
 
-test("an imported indoor ride is merged with the watch workout, beside the untouched original", async () => {
+test("a merged indoor ride has the file's route, distance, power and cadence", async () => {
   const { services, file } = await mergeIndoorRide();
-  const { recording: original } = await createIndoorRidePair(Date.now(), 0);
   const { track } = await readActivityFile(await toFileSource(file).readBytes(), task);
   const [{ summary }] = await listFiles(services);
 
@@ -36,8 +35,18 @@ test("an imported indoor ride is merged with the watch workout, beside the untou
   expect(sumValues(samples.distance)).toBeCloseTo(summary.distanceM, 1);
   expect(samples.power?.values).toEqual(track.power);
   expect(samples.cadence?.values).toEqual(track.cadence);
+});
+
+test("a merged indoor ride has the watch's heart rate and energy", async () => {
+  const { services, original } = await mergeIndoorRide();
+  const { samples } = await getWrittenRecording(services);
   expect(samples.heartRate).toEqual(original.samples.heartRate);
   expect(samples.energy).toEqual(original.samples.energy);
+});
+
+test("a merge leaves the original untouched", async () => {
+  const { services } = await mergeIndoorRide();
+  const { recording: original } = await createIndoorRidePair(Date.now(), 0);
   expect(await services.healthStore.getStoredRecording("indoor-ride")).toEqual(original);
 });
 

@@ -167,7 +167,7 @@ describe("a written repair", () => {
     const services = await openResult();
     await services.healthStore.removeWorkout("original");
     await returnToForeground();
-    await expectText("The original is gone, so this workout counts once.");
+    await expectText("The workout that this one replaces is no longer in Apple Health.");
     await pressButtons("Undo this repair");
     await expectText("This is your only copy");
     return services;

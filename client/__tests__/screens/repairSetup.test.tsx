@@ -90,7 +90,7 @@ describe("impossible choices", () => {
 
   test("a source that lacks the metric is disabled", async () => {
     await openSetup();
-    await pressButtons("Where the data comes from");
+    await pressButtons("Data sources");
     const heartRateSources = within(await screen.findByLabelText("Heart rate"));
     expect(heartRateSources.getByRole("radio", { name: "File" })).toBeDisabled();
   });

@@ -17,7 +17,7 @@ const TICK_LABEL_WIDTH = 64;
 const LABEL_HEIGHT = 14;
 
 export function formatAxisPosition(axis: ChartAxis, x: number, formatter: Formatter): string {
-  return axis.kind === "time" ? formatter.formatClock(x) : formatter.formatDistance(x).text;
+  return axis.kind === "time" ? formatter.formatElapsedTime(x) : formatter.formatDistance(x).text;
 }
 
 function AxisLabel({ style, children }: TextProps): ReactElement {

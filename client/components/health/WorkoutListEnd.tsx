@@ -51,14 +51,12 @@ export function WorkoutListEnd({ pages, filter }: WorkoutListEndProps): ReactEle
         title={t("workouts.emptyTitle")}
         message={t(`workouts.emptyMessages.${filter}`)}
       >
-        {filter === "all" && (
-          <Button
-            variant="accent"
-            icon="external-link"
-            label={t("workouts.checkPermissions")}
-            onPress={openSettings}
-          />
-        )}
+        <Button
+          variant="accent"
+          icon="external-link"
+          label={t("workouts.checkPermissions")}
+          onPress={openSettings}
+        />
         {nextPageButton}
       </StateMessage>
     );

@@ -32,8 +32,9 @@ export function WorkoutRow({
   item,
   ...rowProps
 }: { item: WorkoutListItem } & Partial<ActivityRowProps>): ReactElement {
-  const { formatClock, formatDateTime, formatDistance, formatEnergy } = useFormatter();
-  const route = useRouteSummary(item);
+  const { formatElapsedTime, formatDateTime, formatDistance, formatEnergy } = useFormatter();
+  const { summary: route, isUnreadable } = useRouteSummary(item);
+  const pendingIcon = isUnreadable ? "alert-circle" : "more-horizontal";
   const { workout } = item;
   const { distanceM, energyKcal } = workout;
   const amount = distanceM
@@ -44,11 +45,15 @@ export function WorkoutRow({
   return (
     <ActivityRow
       thumbnail={route?.thumbnail ?? null}
-      icon={route ? ROUTE_ICONS[route.status] : "more-horizontal"}
+      icon={route ? ROUTE_ICONS[route.status] : pendingIcon}
       title={getSportName(workout)}
       caption={joinCaption(formatDateTime(workout.startMs), workout.sourceName)}
-      measurements={joinCaption(formatClock(getActiveDurationSec(workout)), amount?.text)}
-      badge={getBadge(item, route)}
+      measurements={joinCaption(formatElapsedTime(getActiveDurationSec(workout)), amount?.text)}
+      badge={
+        isUnreadable
+          ? { label: t("workouts.badges.unreadable"), color: "danger" }
+          : getBadge(item, route)
+      }
       {...rowProps}
     />
   );

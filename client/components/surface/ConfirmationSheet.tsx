@@ -23,10 +23,11 @@ export function ConfirmationSheet({
   const { t } = useTranslation();
   return (
     <Sheet
+      isLocked={isBusy}
       actions={
         <>
           <Button variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
-          <Button label={t("common.cancel")} onPress={sheetProps.onDismiss} />
+          <Button label={t("common.cancel")} isDisabled={isBusy} onPress={sheetProps.onDismiss} />
         </>
       }
       {...sheetProps}

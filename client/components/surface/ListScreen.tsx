@@ -6,7 +6,7 @@ import { usePalette } from "@/context/PaletteContext";
 import { useContentPadding } from "@/hooks/useContentPadding";
 
 import { RowGroupItem } from "./RowGroupItem";
-import { Screen, type ScreenProps } from "./Screen";
+import { Screen, type ScreenLayoutProps } from "./Screen";
 import { SectionTitle, type SectionTitleProps } from "./Section";
 
 export interface ListItem {
@@ -23,7 +23,7 @@ export interface ListScreenHandle {
   scrollToTop: () => void;
 }
 
-interface ListScreenProps extends ScreenProps {
+interface ListScreenProps extends ScreenLayoutProps {
   sections: ListSection[];
   /** Scrolls with the list, above and below the sections. */
   before?: ReactNode;

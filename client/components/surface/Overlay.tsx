@@ -1,5 +1,6 @@
 import { Portal, PortalHost, PortalProvider } from "@gorhom/portal";
-import { useEffect, type PropsWithChildren, type ReactElement } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect, type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { create } from "zustand";
 
@@ -31,7 +32,10 @@ export function Overlay({
   onDismiss,
   children,
 }: PropsWithChildren<{ onDismiss: () => void }>): ReactElement {
+  const navigation = useContext(NavigationContext);
   useAndroidBack(onDismiss);
+  // A link or an opened file can push another screen underneath.
+  useEffect(() => navigation?.addListener("blur", onDismiss), [navigation, onDismiss]);
   useEffect(() => {
     useOverlayCount.setState((count) => count + 1);
     return () => useOverlayCount.setState((count) => count - 1);

@@ -7,13 +7,13 @@ import { SPACING } from "@/constants/layout";
 import { applyOpacity } from "@/constants/palettes";
 import { usePalette } from "@/context/PaletteContext";
 
-export interface ScreenProps {
+export interface ScreenLayoutProps {
   /** The screen's actions, pinned above the safe area. */
   footer?: ReactNode;
 }
 
 /** The background and footer of every screen. */
-export function Screen({ footer, children }: PropsWithChildren<ScreenProps>): ReactElement {
+export function Screen({ footer, children }: PropsWithChildren<ScreenLayoutProps>): ReactElement {
   const { backgroundTop, backgroundBottom } = usePalette();
   const insets = useSafeAreaInsets();
   return (

@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/layout";
 import { useContentPadding } from "@/hooks/useContentPadding";
 
-import { Screen, type ScreenProps } from "./Screen";
+import { Screen, type ScreenLayoutProps } from "./Screen";
 
-interface ScrollScreenProps extends ScreenProps {
+interface ScrollScreenProps extends ScreenLayoutProps {
   /** Stays above the scrolling content. */
   pinnedHeader?: ReactNode;
 }

@@ -1,3 +1,4 @@
+import noop from "lodash/noop";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
@@ -27,7 +28,7 @@ interface SheetProps {
   message?: string;
   /** Buttons that stay visible below the scrolling content. */
   actions?: ReactNode;
-  /** Ignores a tap outside and a drag, which would discard typed text or stop running work. */
+  /** Only its own buttons close it, so that typed text and running work are not lost by accident. */
   isLocked?: boolean;
   onDismiss: () => void;
 }
@@ -35,7 +36,7 @@ interface SheetProps {
 /** A bottom sheet that is open while mounted. */
 export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement {
   return (
-    <Overlay onDismiss={props.onDismiss}>
+    <Overlay onDismiss={props.isLocked ? noop : props.onDismiss}>
       <SheetContent {...props} />
     </Overlay>
   );

@@ -25,14 +25,16 @@ interface GapRowProps {
 /** A gap that is not a problem. */
 export function GapRow({ gap, elapsedSec, isSelected, onSelect }: GapRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatClock, formatDistance, formatDuration } = useFormatter();
+  const { formatElapsedTime, formatDistance, formatDuration } = useFormatter();
   const type = gap.kind === "timeGap" && gap.cause ? gap.cause : "segmentBreak";
   const name = t(`gaps.${type}`);
   return (
     <ListRow
       icon={GAP_ICONS[type]}
       title={
-        elapsedSec >= 0 ? t("track.nameAtTime", { name, time: formatClock(elapsedSec) }) : name
+        elapsedSec >= 0
+          ? t("track.nameAtTime", { name, time: formatElapsedTime(elapsedSec) })
+          : name
       }
       description={joinCaption(
         gap.seconds !== null && gap.seconds >= 0 && formatDuration(gap.seconds),

@@ -31,7 +31,7 @@ interface ProblemRowProps {
 
 export function ProblemRow({ problem, fix, isSelected, onSelect }: ProblemRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatClock, formatDistance, formatDuration } = useFormatter();
+  const { formatElapsedTime, formatDistance, formatDuration } = useFormatter();
   const { kind, elapsedSec } = problem;
   const values = {
     count: problem.count,
@@ -43,7 +43,7 @@ export function ProblemRow({ problem, fix, isSelected, onSelect }: ProblemRowPro
   const isAtOneMoment = kind === "spike" || kind === "signalLoss" || kind === "jump";
   const title =
     isAtOneMoment && elapsedSec !== null
-      ? t("track.nameAtTime", { name, time: formatClock(elapsedSec) })
+      ? t("track.nameAtTime", { name, time: formatElapsedTime(elapsedSec) })
       : name;
   const effect = t(`problems.${kind}.effect`, values);
   const hasButton = typeof fix !== "string";

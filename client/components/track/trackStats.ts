@@ -49,13 +49,13 @@ export function buildStats(
   activityType: ActivityType,
   formatter: Formatter,
 ): Stat[] {
-  const formatClock = (seconds: number): { value: string } => ({
-    value: formatter.formatClock(seconds),
+  const formatElapsedTime = (seconds: number): { value: string } => ({
+    value: formatter.formatElapsedTime(seconds),
   });
   return compact([
     buildStat(t("stats.distance"), figures.distanceM, formatter.formatDistance),
-    buildStat(t("stats.duration"), figures.durationSec, formatClock),
-    buildStat(t("stats.movingTime"), figures.movingTimeSec, formatClock),
+    buildStat(t("stats.duration"), figures.durationSec, formatElapsedTime),
+    buildStat(t("stats.movingTime"), figures.movingTimeSec, formatElapsedTime),
     buildStat(getSpeedLabel(activityType), getAverageSpeedMps(figures), (speed) =>
       formatter.formatSpeed(speed, activityType),
     ),

@@ -44,6 +44,7 @@ export const dataTypes = {
   workout: "workouts",
   route: "route",
   distance: "distance",
+  partOfDistance: "part of the distance",
   energy: "active energy",
   basalEnergy: "resting energy",
   totalEnergy: "total energy",

@@ -1,8 +1,8 @@
 export const track = {
   noRoute: "No route",
   noTimes: "No times",
-  pointCount_one: "{{count, number}} point",
-  pointCount_other: "{{count, number}} points",
+  pointCount_one: "{{count, number}}\u00A0point",
+  pointCount_other: "{{count, number}}\u00A0points",
   problemCount_one: "{{count, number}} problem",
   problemCount_other: "{{count, number}} problems",
   problemsFound_one: "{{count, number}} problem found",
@@ -26,7 +26,6 @@ export const problems = {
   spike: {
     name: "GPS spike",
     effect: "Adds {{distance}}",
-    fileFix: "Remove it here.",
     workoutFix: "A repair removes it. No file needed.",
   },
   signalLoss: {

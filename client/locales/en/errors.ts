@@ -45,9 +45,9 @@ const codes = {
   targetDeleted: "The original workout is no longer in $t(health.name).",
   targetChanged: "The original workout has changed since your preview. Review the draft again.",
   replacementExists:
-    "Routemend has already written this workout. Undo that repair or delete its workout first, or it would count twice.",
+    "Routemend has already written this workout. Undo that repair in the Repair tab, or repair the new workout instead.",
   repairBlocked: "This repair can’t be written as it is set up.",
-  verificationFailed: "The saved workout didn’t match the preview, so it wasn’t kept.",
+  verificationFailed: "The saved workout didn’t match the preview.",
   writeInterrupted: "The write was interrupted before it finished.",
   replacementIsOnlyCopy:
     "The original is gone, so the new workout was kept as your only copy. Check that it is complete.",

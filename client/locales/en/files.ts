@@ -70,6 +70,7 @@ export const fileDetail = {
 export const segment = {
   exclude: "Exclude segment",
   include: "Include segment",
+  lastSegment: "A file keeps at least one segment.",
   excludedTitle: "This segment is excluded",
   noChartsTitle: "Nothing to chart",
   noChartsMessage: "This segment has no speed, sensor or elevation data.",

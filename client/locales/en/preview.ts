@@ -57,9 +57,18 @@ export const warnings = {
     action: "Keep the watch’s distance",
   },
   possiblyHiddenData: {
-    title: "Nothing found for: {{types}}",
+    title: "Is something missing?",
     message:
-      "If the original shows this in $t(health.shortName), let Routemend read it and preview again. Otherwise the new workout won’t have it.",
+      "Routemend found no {{types}}. If the original shows this in $t(health.shortName), let Routemend read it and preview again. Otherwise the new workout won’t have it.",
+  },
+  omittedData: {
+    title: "You are leaving data out",
+    message: "The new workout won’t have the original’s {{types}}.",
+  },
+  overlappingWorkout: {
+    title: "This may count twice",
+    message:
+      "{{source}} recorded a workout at the same time. To combine the two, change the setup to a merge.",
   },
   unsupportedData: {
     title: "Not everything can be copied",

@@ -27,7 +27,7 @@ export const result = {
   failedTitle: "Not saved",
   incompleteTitle: "Check this workout",
   cause: "What happened",
-  unreadable: "Couldn’t read the new workout",
+  unreadable: "Couldn’t check the new workout",
   openHealth: "Open $t(health.shortName)",
   review: "Review draft",
   rolledBack: {
@@ -45,10 +45,16 @@ export const result = {
     title: "Remove the original",
     message:
       "Until you do, this workout counts twice. It is the one from {{source}} at {{time}}. $t(health.removalSteps)",
+    earlierRepairMessage:
+      "Until you do, this workout counts twice. Two at {{time}} are from {{source}}: check the new one, then delete the one that was added first.",
+  },
+  lostData: {
+    title: "The new workout lacks something",
+    message: "Whatever the original has of this is lost when you delete it: {{types}}.",
   },
   originalRemoved: {
     title: "All done",
-    message: "The original is gone, so this workout counts once.",
+    message: "The workout that this one replaces is no longer in $t(health.name).",
   },
   undo: "Undo this repair",
   undoTitle: "Undo this repair?",
@@ -59,7 +65,10 @@ export const result = {
   deleteOnlyCopy: "Delete the only copy",
   onlyCopy: {
     title: "This is your only copy",
-    message: "The original is gone. If you undo, this workout is lost for good.",
+    message:
+      "The original is gone. If you undo, this workout is lost for good. An export keeps only its route and heart rate.",
+    noExportMessage:
+      "The original is gone. If you undo, this workout is lost for good, and it has no route to export.",
     export: "Export it first",
   },
 } as const;

@@ -97,7 +97,7 @@ export const setup = {
     title: "Remove GPS spikes",
     description: "Heart rate and power are kept.",
   },
-  metricSources: "Where the data comes from",
+  metricSources: "Data sources",
   sourceNames: { gpx: "File", workout: "Workout", none: "None", repairedRoute: "New route" },
   sourceBlockers: {
     fixedByMode: "This kind of repair limits the choice.",

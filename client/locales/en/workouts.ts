@@ -51,7 +51,7 @@ export const workouts = {
   errorTitle: "Couldn’t load your workouts",
   filter: "Filter by route",
   filters: { all: "All", noRoute: "No route", hasRoute: "Has route" },
-  badges: { route: "Route", repaired: "Repaired", replaced: "Replaced" },
+  badges: { route: "Route", repaired: "Repaired", replaced: "Replaced", unreadable: "Unreadable" },
   thisWeek: "This week",
   lastWeek: "Last week",
   showMore: "Show more",
@@ -60,7 +60,8 @@ export const workouts = {
   emptyTitle: "No workouts found in this period",
   emptyMessages: {
     all: "Expected some? Check that Routemend has permission to read workouts. $t(health.settingsPath)",
-    noRoute: "Every workout in this period has a route.",
+    noRoute:
+      "None is without a route. If one should be, check that Routemend has permission to read workouts.",
     hasRoute:
       "None has a route. If one should, check that Routemend has permission to read routes.",
   },
@@ -76,5 +77,6 @@ export const workoutDetail = {
   noRouteTitle: "This workout has no route",
   noRouteMessage: "Add one from the file of your indoor platform or another device.",
   replacedTitle: "You have repaired this workout",
-  replacedMessage: "Remove this original in $t(health.shortName), or it counts twice.",
+  replacedMessage:
+    "Check the new one in $t(health.shortName), then remove this original, or it counts twice.",
 } as const;

@@ -81,7 +81,7 @@ export function FileContent({ file, inspection, updateProgress }: FileContentPro
       <SegmentRow
         segment={segment}
         isExcluded={edits.excludedSegmentIndexes.includes(segment.index)}
-        canExclude={segments.length - edits.excludedSegmentIndexes.length > 1}
+        canExclude={segments.length - file.edits.excludedSegmentIndexes.length > 1}
         onEdit={editFile}
         onPress={() =>
           navigation.navigate("SegmentDetail", { fileId: file.id, segmentIndex: segment.index })

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from "react";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { playResultHaptic } from "@/components/feedback/haptics";
 import { ProgressSheet } from "@/components/feedback/ProgressSheet";
-import { ImportContext } from "@/context/ImportContext";
+import { ImportContext, type StartImport } from "@/context/ImportContext";
 import { useServices } from "@/context/ServicesContext";
 import { useCancellableMutation } from "@/hooks/useCancellableMutation";
 import type { FileSource } from "@/services/files/fileAccess";
@@ -60,12 +60,22 @@ export function ImportProvider({ children }: PropsWithChildren): ReactElement {
   );
   const importSources = importing.mutate;
 
-  const { mutate: startImport } = useMutation({
+  const queryClient = useQueryClient();
+  const { mutate: pickAndImport } = useMutation({
+    mutationKey: ["pickFiles"],
     async mutationFn(onSelect?: SelectFile) {
       const sources = await services.fileAccess.pickFiles();
       if (sources.length > 0) importSources({ sources, onSelect });
     },
   });
+
+  const startImport = useCallback<StartImport>(
+    (onSelect) => {
+      // The system's picker rejects a second request while it is opening.
+      if (queryClient.isMutating({ mutationKey: ["pickFiles"] }) === 0) pickAndImport(onSelect);
+    },
+    [queryClient, pickAndImport],
+  );
 
   useEffect(
     () =>

@@ -24,8 +24,14 @@ interface Figure {
 /** The totals and the sample counts before and after the repair, and what it changed. */
 export function ChangeTable({ plan }: { plan: ReadyRepair }): ReactElement {
   const { t } = useTranslation();
-  const { formatClock, formatDistance, formatEnergy, formatInteger, formatLength, formatSpeed } =
-    useFormatter();
+  const {
+    formatElapsedTime,
+    formatDistance,
+    formatEnergy,
+    formatInteger,
+    formatLength,
+    formatSpeed,
+  } = useFormatter();
   const { activityType } = plan.draft;
   const totals: Figure[] = [
     {
@@ -33,7 +39,11 @@ export function ChangeTable({ plan }: { plan: ReadyRepair }): ReactElement {
       getValue: (summary) => summary.distanceM,
       format: (value) => formatDistance(value).text,
     },
-    { label: t("stats.duration"), getValue: (summary) => summary.durationSec, format: formatClock },
+    {
+      label: t("stats.duration"),
+      getValue: (summary) => summary.durationSec,
+      format: formatElapsedTime,
+    },
     {
       label: getSpeedLabel(activityType),
       getValue: getAverageSpeedMps,

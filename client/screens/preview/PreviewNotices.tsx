@@ -5,8 +5,9 @@ import { Notice, type NoticeProps } from "@/components/feedback/Notice";
 import { useOpenHealthScreen } from "@/hooks/healthQueries";
 import { useFormatter } from "@/hooks/useFormatter";
 import { findTimeZoneShift } from "@/lib/repair/timeZoneShift";
-import type { MetricSource, RepairOptions, RepairWarning } from "@/lib/repair/types";
+import type { MetricSource, RepairOptions } from "@/lib/repair/types";
 import { listDataTypes } from "@/locales/labels";
+import type { JobWarning } from "@/services/repair/model";
 import type { RepairPreview } from "@/services/repair/previewRepairJob";
 
 interface PreviewNoticesProps {
@@ -16,7 +17,7 @@ interface PreviewNoticesProps {
 
 /** Why the repair is blocked, its warnings, and the corrections that take one tap. */
 export function PreviewNotices({
-  preview: { plan, job, hasReplacement, possiblyHiddenData },
+  preview: { plan, job, hasReplacement },
   onChangeOptions,
 }: PreviewNoticesProps): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +34,7 @@ export function PreviewNotices({
     onChangeOptions({ metricSources: { ...metricSources, distance } });
   }
 
-  function describeWarning(warning: RepairWarning): Omit<NoticeProps, "tone"> {
+  function describeWarning(warning: JobWarning): Omit<NoticeProps, "tone"> {
     const title = t(`warnings.${warning.code}.title`);
     switch (warning.code) {
       case "lowOverlap":
@@ -53,9 +54,23 @@ export function PreviewNotices({
       case "unfilledGaps":
         return { title, message: t("warnings.unfilledGaps.message", { count: warning.count }) };
       case "unsupportedData":
+      case "omittedData":
         return {
           title,
-          message: t("warnings.unsupportedData.message", { types: listDataTypes(warning.items) }),
+          message: t(`warnings.${warning.code}.message`, { types: listDataTypes(warning.items) }),
+        };
+      case "possiblyHiddenData":
+        return {
+          title,
+          message: t("warnings.possiblyHiddenData.message", {
+            types: listDataTypes(warning.items),
+          }),
+          action: { label: t("workouts.checkPermissions"), onPress: openSettings },
+        };
+      case "overlappingWorkout":
+        return {
+          title,
+          message: t("warnings.overlappingWorkout.message", { source: warning.sourceName }),
         };
       case "untimedRoute":
         return {
@@ -121,20 +136,9 @@ export function PreviewNotices({
           }}
         />
       )}
-      {possiblyHiddenData.length > 0 && (
-        <Notice
-          tone="warning"
-          title={t("warnings.possiblyHiddenData.title", {
-            types: listDataTypes(possiblyHiddenData),
-          })}
-          message={t("warnings.possiblyHiddenData.message")}
-          action={{ label: t("workouts.checkPermissions"), onPress: openSettings }}
-        />
-      )}
-      {plan.status === "ready" &&
-        plan.warnings.map((warning) => (
-          <Notice key={warning.code} tone="warning" {...describeWarning(warning)} />
-        ))}
+      {job.warnings.map((warning) => (
+        <Notice key={warning.code} tone="warning" {...describeWarning(warning)} />
+      ))}
     </>
   );
 }

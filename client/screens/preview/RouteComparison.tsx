@@ -51,7 +51,7 @@ export function RouteComparison({ plan, recording }: RouteComparisonProps): Reac
   return (
     <Surface>
       <RouteView
-        scene={analyzedScene ?? plainScene}
+        scene={analyzedScene?.track === plainScene.track ? analyzedScene : plainScene}
         accessibilityLabel={t(`preview.routeSummary.${version}`, {
           distance: formatDistance(distanceM).text,
         })}

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import noop from "lodash/noop";
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,6 +8,7 @@ import { PendingScreen } from "@/components/feedback/PendingScreen";
 import { showToast } from "@/components/feedback/Toast";
 import { ScrollScreen } from "@/components/surface/ScrollScreen";
 import { useSaveRepairJob } from "@/hooks/useSaveRepairJob";
+import { doesModeNeedWorkout } from "@/lib/repair/options";
 import { findMissingSource } from "@/services/repair/findMissingSource";
 
 import { DataOptions } from "./DataOptions";
@@ -37,18 +39,16 @@ export function SetupForm({ jobId, initialChoices, onPreview }: SetupFormProps):
   useEffect(
     () =>
       navigation.addListener("beforeRemove", () => {
-        if (!hasUnsavedChanges || missingSource) return;
-        saving.mutate(setup);
-        showToast(t("setup.draftSaved"), "success");
+        if (!hasUnsavedChanges || missingSource || !loaded) return;
+        // Callbacks passed to `mutate` do not run after the screen has gone.
+        saving.mutateAsync(setup).then(() => showToast(t("setup.draftSaved"), "success"), noop);
       }),
-    [navigation, hasUnsavedChanges, missingSource, saving, setup, t],
+    [navigation, hasUnsavedChanges, missingSource, loaded, saving, setup, t],
   );
 
-  async function openPreview(): Promise<void> {
-    if (jobId && !hasChanges) return onPreview(jobId);
-    // A rejection is already reported by a toast.
-    const job = await saving.mutateAsync(setup).catch(() => null);
-    if (job) onPreview(job.id);
+  function openPreview(): void {
+    // Saving remounts the form, which would drop a callback passed to `mutate`.
+    saving.mutateAsync(setup).then((job) => onPreview(job.id), noop);
   }
 
   if (isLoading && !hasChanges)
@@ -76,7 +76,11 @@ export function SetupForm({ jobId, initialChoices, onPreview }: SetupFormProps):
             icon="eye"
             label={t("setup.preview")}
             isBusy={isLoading || saving.isPending}
-            isDisabled={!!loaded?.assessment.modes[options.mode].blocker}
+            isDisabled={
+              loaded
+                ? !!loaded.assessment.modes[options.mode].blocker
+                : doesModeNeedWorkout(options.mode)
+            }
             onPress={openPreview}
           />
         )

@@ -6,6 +6,7 @@ import { Notice } from "@/components/feedback/Notice";
 import { ScreenSkeleton } from "@/components/feedback/ScreenSkeleton";
 import { AccessCard } from "@/components/health/AccessCard";
 import { WorkoutListEnd } from "@/components/health/WorkoutListEnd";
+import { WorkoutListError } from "@/components/health/WorkoutListError";
 import { WorkoutRow } from "@/components/rows/WorkoutRow";
 import { RowGroup } from "@/components/surface/RowGroup";
 import { Section } from "@/components/surface/Section";
@@ -59,6 +60,9 @@ function WorkoutPicker({ range, onSelect }: WorkoutPickerProps): ReactElement {
   const date = range ? formatDate(range.startMs) : "";
   return (
     <>
+      {nearbyQuery.isError && (
+        <WorkoutListError error={nearbyQuery.error} onRetry={nearbyQuery.refetch} />
+      )}
       {nearbyQuery.data?.length === 0 && (
         <Notice tone="info" title={t("setup.noNearbyWorkouts", { date })} />
       )}
@@ -71,7 +75,8 @@ function WorkoutPicker({ range, onSelect }: WorkoutPickerProps): ReactElement {
                 item={item}
                 onPress={() => onSelect(item.workout.uuid)}
                 {...(isMatch &&
-                  !item.isWrittenByApp && {
+                  !item.isWrittenByApp &&
+                  !item.hasReplacement && {
                     badge: { label: t("setup.sameTime"), color: "success" },
                   })}
               />

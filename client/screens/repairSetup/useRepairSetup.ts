@@ -73,8 +73,9 @@ export function useRepairSetup(initialChoices: SetupChoices): RepairSetup {
   const loaded = sourcesQuery.error ? undefined : sourcesQuery.data;
 
   const recommendedMode = loaded?.assessment.recommendedMode ?? "merge";
-  // Without read access, a new workout could duplicate one that the watch recorded.
-  const mayDuplicate = recommendedMode === "newFromGpx" && !canReadWorkouts(access);
+  // If workouts cannot be read, a new one could duplicate one that the watch recorded.
+  const mayDuplicate =
+    recommendedMode === "newFromGpx" && (!canReadWorkouts(access) || counterpartQuery.isError);
   const mode = choices.options.mode ?? (mayDuplicate ? "merge" : recommendedMode);
   const defaults = createDefaultOptions(mode);
   const metricSources =

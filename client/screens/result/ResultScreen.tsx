@@ -24,6 +24,7 @@ export function ResultScreen({ route, navigation }: ScreenProps<"Result">): Reac
       <FailedResult
         job={job}
         error={job.error}
+        onDeleted={navigation.popToTop}
         onReview={() => navigation.replace("Preview", { jobId })}
       />
     );

@@ -61,7 +61,7 @@ export function UndoSheet({
         <Notice
           tone="danger"
           title={t("result.onlyCopy.title")}
-          message={t("result.onlyCopy.message")}
+          message={t(canExport ? "result.onlyCopy.message" : "result.onlyCopy.noExportMessage")}
           action={
             canExport
               ? { label: t("result.onlyCopy.export"), onPress: () => setIsExportOpen(true) }

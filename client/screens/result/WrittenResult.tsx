@@ -6,11 +6,11 @@ import { Button } from "@/components/controls/Button";
 import { Notice } from "@/components/feedback/Notice";
 import { Skeleton } from "@/components/feedback/Skeleton";
 import { RouteView } from "@/components/route/RouteView";
-import { NextStepCard } from "@/components/surface/NextStepCard";
 import { ScrollScreen } from "@/components/surface/ScrollScreen";
 import { StatGrid } from "@/components/surface/StatGrid";
 import { Surface } from "@/components/surface/Surface";
 import { buildStats } from "@/components/track/trackStats";
+import { RADIUS } from "@/constants/layout";
 import { useServices } from "@/context/ServicesContext";
 import { useOpenHealthScreen, useWorkoutDetails } from "@/hooks/healthQueries";
 import { useFormatter } from "@/hooks/useFormatter";
@@ -18,10 +18,12 @@ import { describeError, getErrorMessage } from "@/locales/errorMessages";
 import type { RepairJob } from "@/services/repair/model";
 import { doesOriginalExist } from "@/services/repair/undoRepairJob";
 
+import { RemovalAdvice } from "./RemovalAdvice";
 import { ResultHeading } from "./ResultHeading";
 import { UndoSheet } from "./UndoSheet";
 
 const ROUTE_HEIGHT = 150;
+const ADVICE_HEIGHT = 182;
 const STAT_COUNT = 3;
 
 interface WrittenResultProps {
@@ -36,12 +38,15 @@ export function WrittenResult({ job, workoutUuid, onUndone }: WrittenResultProps
   const formatter = useFormatter();
   const openHealthApp = useOpenHealthScreen("openHealthApp");
   const [isUndoOpen, setIsUndoOpen] = useState(false);
-  const { data: details, error: readError } = useWorkoutDetails(workoutUuid);
-  const hasOriginal = useQuery({
+  const detailsQuery = useWorkoutDetails(workoutUuid);
+  const originalQuery = useQuery({
     queryKey: ["health", "hasOriginal", job.id],
     gcTime: 0,
     queryFn: () => doesOriginalExist(services, job.id),
-  }).data;
+  });
+  const details = detailsQuery.data;
+  const hasOriginal = originalQuery.data;
+  const failedQuery = [detailsQuery, originalQuery].find((query) => query.error);
   const scene = useMemo(
     () =>
       details?.route.status === "available"
@@ -49,10 +54,10 @@ export function WrittenResult({ job, workoutUuid, onUndone }: WrittenResultProps
         : null,
     [details],
   );
-  const { resultSummary, subject } = job;
+  const { resultSummary } = job;
   // The original may be deleted only while a complete replacement is known to be in the store.
-  const isReplacementIntact =
-    job.targetWorkoutUuid !== null && !job.error && !!details && !readError;
+  const needsAdvice = job.targetWorkoutUuid !== null && !job.error && !failedQuery;
+  const isChecked = !!details && hasOriginal !== undefined;
 
   return (
     <ScrollScreen
@@ -79,12 +84,23 @@ export function WrittenResult({ job, workoutUuid, onUndone }: WrittenResultProps
       {job.error && (
         <Notice tone="danger" title={t("result.cause")} message={describeError(job.error)} />
       )}
-      {readError && (
-        <Notice tone="danger" title={t("result.unreadable")} message={getErrorMessage(readError)} />
+      {failedQuery && (
+        <Notice
+          tone="danger"
+          title={t("result.unreadable")}
+          message={getErrorMessage(failedQuery.error)}
+          action={{ label: t("common.tryAgain"), onPress: failedQuery.refetch }}
+        />
       )}
+      {needsAdvice &&
+        (isChecked ? (
+          <RemovalAdvice job={job} hasOriginal={hasOriginal} />
+        ) : (
+          <Skeleton height={ADVICE_HEIGHT} radius={RADIUS.surface} />
+        ))}
       {resultSummary && (
         <Surface>
-          {!details && !readError && resultSummary.routePointCount > 0 && (
+          {!details && !failedQuery && resultSummary.routePointCount > 0 && (
             <Skeleton height={ROUTE_HEIGHT} radius={0} />
           )}
           {scene && (
@@ -104,23 +120,6 @@ export function WrittenResult({ job, workoutUuid, onUndone }: WrittenResultProps
             ).slice(0, STAT_COUNT)}
           />
         </Surface>
-      )}
-      {isReplacementIntact && hasOriginal && subject?.sourceName && (
-        <NextStepCard
-          label={t("result.reminder.label")}
-          title={t("result.reminder.title")}
-          message={t("result.reminder.message", {
-            source: subject.sourceName,
-            time: formatter.formatTime(subject.startMs ?? 0),
-          })}
-        />
-      )}
-      {isReplacementIntact && hasOriginal === false && (
-        <Notice
-          tone="info"
-          title={t("result.originalRemoved.title")}
-          message={t("result.originalRemoved.message")}
-        />
       )}
       {isUndoOpen && (
         <UndoSheet

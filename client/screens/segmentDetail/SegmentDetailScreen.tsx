@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppText } from "@/components/AppText";
 import { Button } from "@/components/controls/Button";
 import { PendingScreen } from "@/components/feedback/PendingScreen";
 import { useFile, useFileComputation } from "@/hooks/fileQueries";
@@ -46,8 +47,14 @@ export function SegmentDetailScreen({ route }: ScreenProps<"SegmentDetail">): Re
         activityType={file.activityType}
         isExcluded={isExcluded}
         footer={
-          !isLastIncluded && (
+          <>
+            {isLastIncluded && (
+              <AppText variant="caption" color="textTertiary" isCentered>
+                {t("segment.lastSegment")}
+              </AppText>
+            )}
             <Button
+              isDisabled={isLastIncluded}
               icon={isExcluded ? "eye" : "eye-off"}
               label={t(isExcluded ? "segment.include" : "segment.exclude")}
               isBusy={editing.isPending}
@@ -58,7 +65,7 @@ export function SegmentDetailScreen({ route }: ScreenProps<"SegmentDetail">): Re
                 })
               }
             />
-          )
+          </>
         }
       />
       {editing.progressSheet}

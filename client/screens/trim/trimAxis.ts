@@ -28,6 +28,6 @@ export function createTrimAxis(profile: TrackProfile, formatter: Formatter): Tri
     maximum: Math.ceil(profile.durationSec),
     getPosition: (index) => getElapsedSecAtIndex(profile, index),
     findIndex: (elapsedSec) => findIndexAtElapsedSec(profile, elapsedSec),
-    formatPosition: formatter.formatClock,
+    formatPosition: formatter.formatElapsedTime,
   };
 }

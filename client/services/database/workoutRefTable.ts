@@ -28,10 +28,16 @@ const UPSERT_STATEMENT = `
       NULL
     )`;
 
+/** What an unfinished write or undo left in the store does not count as a replacement. */
 const SELECT_STATEMENT = `
   SELECT
     iif(routeExpiresAtMs <= ?, NULL, routeSummary) AS routeSummary,
-    EXISTS (SELECT 1 FROM workoutRefs WHERE originalUuid = requested.value) AS hasReplacement
+    EXISTS (
+      SELECT 1 FROM workoutRefs
+      WHERE originalUuid = requested.value
+        AND originalUuid NOT IN (SELECT ifnull(originalUuid, '') FROM pendingRollbacks)
+        AND uuid NOT IN (SELECT ifnull(resultWorkoutUuid, '') FROM repairJobs WHERE error NOT NULL)
+    ) AS hasReplacement
   FROM json_each(?) AS requested LEFT JOIN workoutRefs ON uuid = requested.value
   ORDER BY requested.key`;
 

@@ -1,7 +1,6 @@
+import type { Metric } from "@/lib/repair/types";
 import type { Services } from "../services";
 import type { PlannedRepair } from "./planRepair";
-
-export type HiddenDataKind = "heartRate" | "route";
 
 /**
  * Apple Health answers a refused read with no data, so a replacement could lack what its original
@@ -10,13 +9,13 @@ export type HiddenDataKind = "heartRate" | "route";
 export async function findPossiblyHiddenData(
   services: Services,
   { sources: { recording }, plan }: PlannedRepair,
-): Promise<HiddenDataKind[]> {
+): Promise<Metric[]> {
   // This app's own workouts are readable without the read permission.
   if (!recording || recording.workout.repairJobId !== null || plan.status !== "ready") return [];
   if ((await services.healthStore.getAccess()).read !== "requested") return [];
 
   const { draft } = plan;
-  const kinds: HiddenDataKind[] = [];
+  const kinds: Metric[] = [];
   if (!recording.samples.heartRate && !draft.samples.heartRate) kinds.push("heartRate");
   if (!recording.route && !draft.route && !recording.workout.isIndoor) kinds.push("route");
   return kinds;

@@ -61,6 +61,24 @@ export async function createRepairJob(
   return job;
 }
 
+/** Updates the editable job that has the same mode and sources, or else creates one. */
+export async function upsertRepairJob(
+  services: Services,
+  setup: RepairJobSetup,
+): Promise<RepairJob> {
+  const { fileId, targetWorkoutUuid } = await describeJob(services, setup);
+  const existingJob = (await listRepairJobs(services)).find(
+    (job) =>
+      isJobEditable(job) &&
+      job.options.mode === setup.options.mode &&
+      job.fileId === fileId &&
+      job.targetWorkoutUuid === targetWorkoutUuid,
+  );
+  return existingJob
+    ? updateRepairJob(services, existingJob.id, setup)
+    : createRepairJob(services, setup);
+}
+
 /** Replaces the job's setup and returns it to `draft`. */
 export async function updateRepairJob(
   services: Services,

@@ -1,5 +1,6 @@
 import { CodedError, type ErrorDetails } from "@/lib/errors";
 import type {
+  Metric,
   RepairJobState,
   RepairOptions,
   RepairWarning,
@@ -33,9 +34,17 @@ export class RepairError extends CodedError<RepairErrorCode> {}
 
 export interface JobError {
   code: RepairErrorCode | HealthErrorCode | StorageErrorCode;
-  /** `rollback` is "pending" if objects of the failed write could not be deleted yet. */
   details: ErrorDetails;
 }
+
+export type JobWarning =
+  | RepairWarning
+  /** The original has these metrics, and the user chose to leave them out. */
+  | { code: "omittedData"; items: Metric[] }
+  /** The draft lacks these, and the original may have them if the store hides a refused read. */
+  | { code: "possiblyHiddenData"; items: Metric[] }
+  /** Another app's workout covers the time of a workout from a file. */
+  | { code: "overlappingWorkout"; sourceName: string };
 
 /** What Repair Setup chooses. */
 export interface RepairJobSetup {
@@ -65,7 +74,7 @@ export interface RepairJob extends RepairJobSetup {
   subject: JobSubject | null;
   /** SVG path data of the previewed route, or of the file's before a preview. */
   thumbnail: string | null;
-  warnings: RepairWarning[];
+  warnings: JobWarning[];
   /** Identifies the target and the draft that Preview showed. */
   previewFingerprint: string | null;
   resultSummary: WorkoutSummary | null;

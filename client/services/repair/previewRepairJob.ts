@@ -1,21 +1,21 @@
 import { buildThumbnail } from "@/lib/drawing/thumbnail";
 import { getNextJobState } from "@/lib/repair/jobState";
 import type { TaskOptions } from "@/lib/task";
+import type { Workout } from "@/lib/workout/model";
 import { trackEvent } from "../analytics/trackEvent";
 import { selectJob, updateJobRow } from "../database/jobTable";
 import { scaleProgress } from "../scaleProgress";
 import type { Services } from "../services";
-import { findPossiblyHiddenData, type HiddenDataKind } from "./hiddenData";
-import { isJobEditable, type RepairJob } from "./model";
+import { findPossiblyHiddenData } from "./hiddenData";
+import { isJobEditable, type JobWarning, type RepairJob } from "./model";
+import { findOmittedMetrics } from "./omittedData";
 import { computeFingerprint, planRepair, type PlannedRepair } from "./planRepair";
-import { doesReplacementExist } from "./writeConflict";
+import { findDuplicates, isReplacement } from "./writeConflict";
 
 export interface RepairPreview extends PlannedRepair {
   job: RepairJob;
   /** Another job has written this activity, so the write would be refused. */
   hasReplacement: boolean;
-  /** What the draft lacks and the original may have, if the store hides a refused read. */
-  possiblyHiddenData: HiddenDataKind[];
 }
 
 /**
@@ -27,18 +27,14 @@ export async function previewRepairJob(
   jobId: string,
   options?: TaskOptions,
 ): Promise<RepairPreview> {
-  const planned = await planRepair(
-    services,
-    await selectJob(services.database, jobId),
-    scaleProgress(options, 0, 0.8),
-  );
+  const storedJob = await selectJob(services.database, jobId);
+  const planned = await planRepair(services, storedJob, scaleProgress(options, 0, 0.8));
   options?.onProgress?.(0.8);
   const readyPlan = planned.plan.status === "ready" ? planned.plan : null;
   const route = readyPlan?.draft.route;
   const thumbnail = route ? await buildThumbnail(route, [], services.createTask(options)) : null;
-  const hasReplacement =
-    readyPlan !== null && (await doesReplacementExist(services, readyPlan.draft));
-  const possiblyHiddenData = await findPossiblyHiddenData(services, planned);
+  const duplicates = readyPlan ? await findDuplicates(services, readyPlan.draft) : [];
+  const warnings = await collectWarnings(services, storedJob, planned, duplicates);
 
   const job = await services.database.runTransaction(async (connection) => {
     const currentJob = await selectJob(connection, jobId);
@@ -47,11 +43,33 @@ export async function previewRepairJob(
     await updateJobRow(connection, jobId, {
       state: isDraft ? getNextJobState(currentJob.state, "preview") : currentJob.state,
       thumbnail: readyPlan ? thumbnail : currentJob.thumbnail,
-      warnings: readyPlan?.warnings ?? [],
+      warnings,
       previewFingerprint: computeFingerprint(planned),
     });
     if (isDraft) trackEvent(services, "repairPreviewed");
     return selectJob(connection, jobId);
   });
-  return { ...planned, job, hasReplacement, possiblyHiddenData };
+  return { ...planned, job, hasReplacement: duplicates.some(isReplacement) };
+}
+
+async function collectWarnings(
+  services: Services,
+  job: RepairJob,
+  planned: PlannedRepair,
+  duplicates: Workout[],
+): Promise<JobWarning[]> {
+  const { plan } = planned;
+  if (plan.status === "blocked") return [];
+  const warnings: JobWarning[] = [...plan.warnings];
+
+  const omittedMetrics = findOmittedMetrics(plan, job.options.metricSources);
+  if (omittedMetrics.length > 0) warnings.push({ code: "omittedData", items: omittedMetrics });
+
+  const hiddenMetrics = await findPossiblyHiddenData(services, planned);
+  if (hiddenMetrics.length > 0) warnings.push({ code: "possiblyHiddenData", items: hiddenMetrics });
+
+  const recorded = duplicates.find((workout) => !isReplacement(workout));
+  if (recorded && job.targetWorkoutUuid === null)
+    warnings.push({ code: "overlappingWorkout", sourceName: recorded.sourceName });
+  return warnings;
 }

@@ -36,6 +36,12 @@ export async function runPendingRollbacks(services: Services): Promise<void> {
   }
 }
 
+/** Whether the health store may still hold part of a failed write of the job. */
+export async function isRollbackPending(services: Services, jobId: string): Promise<boolean> {
+  const pendingRollbacks = await selectPendingRollbacks(services.database);
+  return pendingRollbacks.some(({ repairJobId }) => repairJobId === jobId);
+}
+
 /** Runs the job's pending rollback, if it has one. The caller holds `healthWriteQueue`. */
 export async function rollBackJob(services: Services, jobId: string): Promise<void> {
   const pendingRollbacks = await selectPendingRollbacks(services.database);

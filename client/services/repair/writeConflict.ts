@@ -31,21 +31,23 @@ export async function checkWrite(
       details: { blocker: plan.blocker },
     });
   }
-  return (await doesReplacementExist(services, plan.draft)) ? "replacementExists" : plan;
+  const duplicates = await findDuplicates(services, plan.draft);
+  return duplicates.some(isReplacement) ? "replacementExists" : plan;
 }
 
-/** Whether another job has already written the activity of `draft`. */
-export async function doesReplacementExist(
-  services: Services,
-  draft: WorkoutDraft,
-): Promise<boolean> {
+/** The workouts that record the activity of `draft`, apart from its original and its job's own. */
+export async function findDuplicates(services: Services, draft: WorkoutDraft): Promise<Workout[]> {
   const candidates = await readNearbyWorkouts(services, draft);
-  return candidates.some((workout) => isDuplicate(workout, draft));
+  return candidates.filter((workout) => isDuplicate(workout, draft));
+}
+
+export function isReplacement(workout: Workout): boolean {
+  return workout.repairJobId !== null;
 }
 
 /** Times count as well as `originalUuid`, which links neither a chain of repairs nor a file. */
 function isDuplicate(workout: Workout, draft: WorkoutDraft): boolean {
-  if (workout.repairJobId === null || workout.repairJobId === draft.repairJobId) return false;
+  if (workout.repairJobId === draft.repairJobId) return false;
   if (workout.uuid === draft.originalUuid) return false;
   if (draft.originalUuid !== null && workout.originalUuid === draft.originalUuid) return true;
   const shorterDurationSec = Math.min(getDurationSec(workout), getDurationSec(draft));

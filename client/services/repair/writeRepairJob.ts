@@ -135,10 +135,10 @@ async function abortWrite(services: Services, job: RepairJob, error: unknown): P
     trackEvent(services, "repairCancelled");
     return;
   }
-  const { code, details } = toJobError(error);
+
   await updateJobRow(services.database, job.id, {
     state: getNextJobState(job.state, "fail"),
-    error: { code, details: isRolledBack ? details : { ...details, rollback: "pending" } },
+    error: toJobError(error),
   });
   trackEvent(services, "repairFailed");
 }

@@ -1,6 +1,7 @@
 import type { TimeRange } from "@/lib/ranges";
 import type { TaskOptions } from "@/lib/task";
 
+import { HealthError } from "../health/healthStore";
 import type { Services } from "../services";
 import { listWorkouts } from "./listWorkouts";
 import type { WorkoutListItem, WorkoutListPage } from "./model";
@@ -31,6 +32,7 @@ export async function listFilteredWorkouts(
   return listFilteredWorkouts(services, { period, pageToken: page.nextPageToken }, filter, options);
 }
 
+/** A workout whose route cannot be read passes either filter, so that it is never hidden. */
 async function filterByRoute(
   services: Services,
   items: WorkoutListItem[],
@@ -38,12 +40,23 @@ async function filterByRoute(
   options?: TaskOptions,
 ): Promise<WorkoutListItem[]> {
   const summarizedItems = await Promise.all(
-    items.map(async (item) => ({
-      ...item,
-      routeSummary: item.routeSummary ?? (await loadRouteSummary(services, item.workout, options)),
-    })),
+    items.map((item) => addRouteSummary(services, item, options)),
   );
   return summarizedItems.filter(
-    (item) => (item.routeSummary.status !== "none") === shouldHaveRoute,
+    ({ routeSummary }) => !routeSummary || (routeSummary.status !== "none") === shouldHaveRoute,
   );
+}
+
+async function addRouteSummary(
+  services: Services,
+  item: WorkoutListItem,
+  options?: TaskOptions,
+): Promise<WorkoutListItem> {
+  if (item.routeSummary) return item;
+  try {
+    return { ...item, routeSummary: await loadRouteSummary(services, item.workout, options) };
+  } catch (error) {
+    if (error instanceof HealthError) return item;
+    throw error;
+  }
 }

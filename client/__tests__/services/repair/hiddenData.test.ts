@@ -1,7 +1,7 @@
 import { createDefaultOptions } from "@/lib/repair/options";
 import { importFile } from "@/services/importFile";
 import { createRepairJob } from "@/services/repair/jobs";
-import { previewRepairJob } from "@/services/repair/previewRepairJob";
+import { previewRepairJob, type RepairPreview } from "@/services/repair/previewRepairJob";
 import { createServices } from "@/services/services";
 import { loadWorkoutDetails } from "@/services/workouts/readWorkout";
 import { createFileSource, createTestPlatform } from "@test/createTestServices";
@@ -33,6 +33,12 @@ async function previewMerge(harness: StoreHarness, fileBytes: Uint8Array, run = 
   return previewRepairJob(services, id);
 }
 
+function getHiddenData({ job }: RepairPreview) {
+  return job.warnings.flatMap((warning) =>
+    warning.code === "possiblyHiddenData" ? warning.items : [],
+  );
+}
+
 describe("Apple Health", () => {
   test.each([
     ["nothing", null, TRAINER_FILE, []],
@@ -42,13 +48,13 @@ describe("Apple Health", () => {
   ])("lists what a refusal to read %s hides", async (_name, refusedType, fileBytes, expected) => {
     const harness = createHealthKitHarness();
     harness.database.answerPrompt = (_access, type) => type !== refusedType;
-    expect((await previewMerge(harness, fileBytes)).possiblyHiddenData).toEqual(expected);
+    expect(getHiddenData(await previewMerge(harness, fileBytes))).toEqual(expected);
   });
 
   test("expects no route of an indoor workout", async () => {
     const run = { ...createRun({ isIndoor: true }), route: null };
     const preview = await previewMerge(createHealthKitHarness(), TRAINER_FILE, run);
-    expect(preview).toMatchObject({ plan: { status: "ready" }, possiblyHiddenData: [] });
+    expect([preview.plan.status, getHiddenData(preview)]).toEqual(["ready", []]);
   });
 });
 
@@ -62,7 +68,7 @@ describe("Health Connect", () => {
   test("lists nothing for data that is absent", async () => {
     const harness = createHealthConnectHarness();
     const preview = await previewMerge(harness, TRAINER_FILE, createBareRun());
-    expect(preview).toMatchObject({ plan: { status: "ready" }, possiblyHiddenData: [] });
+    expect([preview.plan.status, getHiddenData(preview)]).toEqual(["ready", []]);
   });
 
   test("refuses to plan without heart rate access", async () => {

@@ -49,7 +49,7 @@ export function getStoreAttributes(workout: PartialAttributes): HealthKitAttribu
   };
 }
 
-export function toTimeRange(sample: { startDate: Date; endDate: Date }): TimeRange {
+function toTimeRange(sample: { startDate: Date; endDate: Date }): TimeRange {
   return { startMs: sample.startDate.getTime(), endMs: sample.endDate.getTime() };
 }
 
