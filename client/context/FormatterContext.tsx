@@ -2,7 +2,7 @@ import { useCalendars, useLocales } from "expo-localization";
 import { createContext, useMemo, type PropsWithChildren, type ReactElement } from "react";
 
 import { createFormatter, type Formatter } from "@/locales/formatter";
-import type { UnitSystem } from "@/services/settings/settingsStore";
+import type { UnitSystem } from "@/lib/units";
 
 export const FormatterContext = createContext<Formatter | null>(null);
 

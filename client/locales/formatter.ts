@@ -4,11 +4,8 @@ import moment from "moment";
 import type { TimeRange } from "@/lib/ranges";
 import type { ActivityType } from "@/lib/track/model";
 import { isOnFoot } from "@/lib/workout/model";
-import type { UnitSystem } from "@/services/settings/settingsStore";
+import { UNIT_LENGTHS_M, type UnitSystem } from "@/lib/units";
 
-const METERS_PER_FOOT = 0.3048;
-const METERS_PER_LONG_UNIT: Record<UnitSystem, number> = { metric: 1000, imperial: 1609.344 };
-const METERS_PER_SHORT_UNIT: Record<UnitSystem, number> = { metric: 1, imperial: METERS_PER_FOOT };
 /** Below this many kilometers or miles, a distance is shown in meters or feet. */
 const MIN_LONG_DISTANCE = 0.1;
 /** Slower than this, a pace is too large to mean anything. */
@@ -113,19 +110,19 @@ export function createFormatter({
   const formatInteger = (value: number): string => integer.format(Math.round(value) + 0);
 
   function formatLength(meters: number): Measurement {
-    const length = meters / METERS_PER_SHORT_UNIT[units];
+    const length = meters / UNIT_LENGTHS_M[units].length;
     return createMeasurement(formatInteger(length), t(`units.${units}.length`));
   }
 
   function formatDistance(meters: number): Measurement {
-    const distance = meters / METERS_PER_LONG_UNIT[units];
+    const distance = meters / UNIT_LENGTHS_M[units].distance;
     if (distance < MIN_LONG_DISTANCE) return formatLength(meters);
     const format = distance < 100 ? twoDecimals : distance < 1000 ? oneDecimal : integer;
     return createMeasurement(format.format(distance), t(`units.${units}.distance`));
   }
 
   function formatSpeed(metersPerSecond: number, activityType: ActivityType): Measurement {
-    const secondsPerUnit = METERS_PER_LONG_UNIT[units] / metersPerSecond;
+    const secondsPerUnit = UNIT_LENGTHS_M[units].distance / metersPerSecond;
     if (!isOnFoot(activityType)) {
       return createMeasurement(oneDecimal.format(3600 / secondsPerUnit), t(`units.${units}.speed`));
     }

@@ -25,7 +25,7 @@ export function OnboardingScreen(): ReactElement {
   const access = useHealthAccess().data;
   const request = useRequestReadAccess();
   const settings = useUpdateSettings();
-  const finish = (): void => settings.mutate({ onboardingDone: true });
+  const finishOnboarding = (): void => settings.mutate({ onboardingDone: true });
   const canConnect = !access || access.availability === "available";
 
   return (
@@ -38,12 +38,12 @@ export function OnboardingScreen(): ReactElement {
               icon="heart"
               label={t("onboarding.connect")}
               isBusy={request.isPending}
-              onPress={() => request.mutate(undefined, { onSettled: finish })}
+              onPress={() => request.mutate(undefined, { onSettled: finishOnboarding })}
             />
-            <Button label={t("onboarding.skip")} onPress={finish} />
+            <Button label={t("onboarding.skip")} onPress={finishOnboarding} />
           </>
         ) : (
-          <Button variant="solid" label={t("onboarding.start")} onPress={finish} />
+          <Button variant="solid" label={t("onboarding.start")} onPress={finishOnboarding} />
         )
       }
     >

@@ -1,5 +1,6 @@
 import pLimit, { type Limit } from "p-limit";
 import { createTaskContext, type TaskContext, type TaskOptions } from "@/lib/task";
+import type { UnitSystem } from "@/lib/units";
 import type { AnalyticsSink } from "./analytics/analyticsSink";
 import { createLocalAnalyticsSink } from "./analytics/localAnalyticsSink";
 import { trackEvent } from "./analytics/trackEvent";
@@ -7,7 +8,7 @@ import { openDatabase, type Database } from "./database/database";
 import type { PlatformServices } from "./platform";
 import type { RepairJob } from "./repair/model";
 import { recoverInterruptedJobs } from "./repair/rollback";
-import { openSettingsStore, type SettingsStore, type UnitSystem } from "./settings/settingsStore";
+import { openSettingsStore, type SettingsStore } from "./settings/settingsStore";
 
 /** A route read loads every point, so a list of rows must not start them all at once. */
 const MAX_CONCURRENT_ROUTE_READS = 2;

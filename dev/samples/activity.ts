@@ -4,7 +4,7 @@ import type { ActivityType } from "@/lib/track/model";
 
 import { COURSE_SPACING_M, generateCourse, type Course, type CourseSpec } from "./course";
 import { interpolatePoint, type Point } from "./geometry";
-import { createDrift, createRandom, interpolate, type Random } from "./random";
+import { createDrift, createRandom, interpolateValue, type Random } from "./random";
 
 const RESTING_HEART_RATE = 72;
 const THRESHOLD_HEART_RATE = 172;
@@ -86,11 +86,19 @@ export function simulateActivity(spec: ActivitySpec): AthleteState[] {
     while (index < arrivalsSec.length - 2 && arrivalsSec[index + 1] <= second) index++;
     const fraction = (second - arrivalsSec[index]) / (arrivalsSec[index + 1] - arrivalsSec[index]);
     const effort = efforts[index] * (1 + getPowerDrift());
-    const steadyHeartRate = interpolate(RESTING_HEART_RATE, THRESHOLD_HEART_RATE, effort ** 0.8);
+    const steadyHeartRate = interpolateValue(
+      RESTING_HEART_RATE,
+      THRESHOLD_HEART_RATE,
+      effort ** 0.8,
+    );
     heartRate += (steadyHeartRate - heartRate) / HEART_RATE_LAG_SEC;
     states.push({
       ...interpolatePoint(course.points[index], course.points[index + 1], fraction),
-      elevationM: interpolate(course.elevationsM[index], course.elevationsM[index + 1], fraction),
+      elevationM: interpolateValue(
+        course.elevationsM[index],
+        course.elevationsM[index + 1],
+        fraction,
+      ),
       heartRate: heartRate + getHeartRateDrift(),
       power: effort * THRESHOLD_POWER_W,
       cadence: model.cadence + (effort - model.effort) * model.cadenceGain + getCadenceDrift(),

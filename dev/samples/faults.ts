@@ -7,30 +7,36 @@ import { blockingTask } from "../blockingTask";
 import type { Point } from "./geometry";
 import { METERS_PER_DEGREE_EAST } from "./recording";
 
-function contains({ startIndex, endIndex }: IndexRange, index: number): boolean {
+function isIndexInRange({ startIndex, endIndex }: IndexRange, index: number): boolean {
   return index >= startIndex && index < endIndex;
 }
 
 /** Moves the points of `range` by `offset`. */
 export function addSpike(track: Track, range: IndexRange, offset: Point): Track {
-  const shift = (column: Float64Array, degrees: number): Float64Array =>
-    column.map((value, index) => (contains(range, index) ? value + degrees : value));
+  const shiftColumn = (column: Float64Array, degrees: number): Float64Array =>
+    column.map((value, index) => (isIndexInRange(range, index) ? value + degrees : value));
   return {
     ...track,
-    latitude: shift(track.latitude, offset.y / METERS_PER_DEGREE),
-    longitude: shift(track.longitude, offset.x / METERS_PER_DEGREE_EAST),
+    latitude: shiftColumn(track.latitude, offset.y / METERS_PER_DEGREE),
+    longitude: shiftColumn(track.longitude, offset.x / METERS_PER_DEGREE_EAST),
   };
 }
 
 /** Removes the positions of `range` and keeps its sensor values, as a watch without GPS does. */
 export function removePositions(track: Track, range: IndexRange): Track {
-  const clear = (column: Float64Array): Float64Array =>
+  const clearColumn = (column: Float64Array): Float64Array =>
     column.slice().fill(NaN, range.startIndex, range.endIndex);
-  return { ...track, latitude: clear(track.latitude), longitude: clear(track.longitude) };
+  return {
+    ...track,
+    latitude: clearColumn(track.latitude),
+    longitude: clearColumn(track.longitude),
+  };
 }
 
 export function removeRecords(track: Track, range: IndexRange): Promise<Track> {
-  const indexes = Uint32Array.from(track.timeMs.keys()).filter((index) => !contains(range, index));
+  const indexes = Uint32Array.from(track.timeMs.keys()).filter(
+    (index) => !isIndexInRange(range, index),
+  );
   return selectRecords(track, indexes, blockingTask);
 }
 

@@ -1,4 +1,4 @@
-import { interpolate } from "./random";
+import { interpolateValue } from "./random";
 
 /** Meters east and north of an origin. */
 export interface Point {
@@ -11,7 +11,10 @@ function computeLengthM(start: Point, end: Point): number {
 }
 
 export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
-  return { x: interpolate(start.x, end.x, fraction), y: interpolate(start.y, end.y, fraction) };
+  return {
+    x: interpolateValue(start.x, end.x, fraction),
+    y: interpolateValue(start.y, end.y, fraction),
+  };
 }
 
 export function rotatePoint({ x, y }: Point, angleRad: number): Point {

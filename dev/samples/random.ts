@@ -39,7 +39,7 @@ export function createDrift(
   return () => (value = value * retention + stepDeviation * random.getNormal());
 }
 
-export function interpolate(start: number, end: number, fraction: number): number {
+export function interpolateValue(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }
 
@@ -49,10 +49,10 @@ export function getValueNoise(seed: number, x: number, y: number): number {
   const row = Math.floor(y);
   const getCorner = (columnOffset: number, rowOffset: number): number =>
     hashToFraction(seed + (column + columnOffset) * 7919 + (row + rowOffset) * 104_729);
-  const smooth = (fraction: number): number => fraction * fraction * (3 - 2 * fraction);
-  return interpolate(
-    interpolate(getCorner(0, 0), getCorner(1, 0), smooth(x - column)),
-    interpolate(getCorner(0, 1), getCorner(1, 1), smooth(x - column)),
-    smooth(y - row),
+  const easeFraction = (fraction: number): number => fraction * fraction * (3 - 2 * fraction);
+  return interpolateValue(
+    interpolateValue(getCorner(0, 0), getCorner(1, 0), easeFraction(x - column)),
+    interpolateValue(getCorner(0, 1), getCorner(1, 1), easeFraction(x - column)),
+    easeFraction(y - row),
   );
 }

@@ -37,7 +37,7 @@ function simulateForeground(): void {
   document.dispatchEvent(new Event("visibilitychange"));
 }
 
-async function relaunch(changes: Partial<Scenario>): Promise<void> {
+async function relaunchApp(changes: Partial<Scenario>): Promise<void> {
   await saveScenario(changes);
   await reloadAppAsync();
 }
@@ -49,9 +49,9 @@ async function getSources(file?: SampleFile): Promise<FileSource[]> {
 
 /** What the dev control does. In a browser it is also `window.routemendDev`, for Playwright. */
 export const devActions = {
-  installDataset: (data: DatasetName): Promise<void> => relaunch({ data, installedAtMs: null }),
+  installDataset: (data: DatasetName): Promise<void> => relaunchApp({ data, installedAtMs: null }),
 
-  switchStore: (store: StoreKind): Promise<void> => relaunch({ store }),
+  switchStore: (store: StoreKind): Promise<void> => relaunchApp({ store }),
 
   async setBehavior(health: FakeBehavior): Promise<void> {
     getStandIns().healthStore.setBehavior(health);

@@ -31,7 +31,7 @@ export function createInterval({ startMs, endMs }: TimeRange) {
 
 export function createHealthConnectHarness() {
   const calls = createNativeCalls();
-  const { healthConnect, state, appState, insert } = simulateHealthConnect(calls);
+  const { healthConnect, state, appState, storeRecords } = simulateHealthConnect(calls);
 
   /** `samples` are (startMs, endMs, value). Readings go into one series record. */
   function addSamples(
@@ -54,7 +54,7 @@ export function createHealthConnectHarness() {
       : samples.map(([startMs, endMs, value]) =>
           toRecord(startMs, endMs, createValueFields(recordType, value)),
         );
-    insert(records, dataOrigin);
+    storeRecords(records, dataOrigin);
   }
 
   function addRecording({ workout, route, samples }: WorkoutRecording, sessionFields: Fields = {}) {
@@ -80,7 +80,7 @@ export function createHealthConnectHarness() {
       exerciseRoute: { route: locations },
       ...sessionFields,
     };
-    return insert([session], WATCH_PACKAGE)[0];
+    return storeRecords([session], WATCH_PACKAGE)[0];
   }
 
   return {

@@ -70,7 +70,7 @@ export function simulateHealthConnect(calls: NativeCalls) {
   }
 
   /** In the background, or with the write permission alone, only this app's records are read. */
-  function query(recordType: string) {
+  function queryRecords(recordType: string) {
     const canReadOthers = isGranted("read", recordType) && appState.currentState === "active";
     requirePermission(canReadOthers || isGranted("write", recordType));
     const earliestMs = isGranted("read", "ReadHealthDataHistory") ? 0 : state.historyStartMs;
@@ -90,7 +90,7 @@ export function simulateHealthConnect(calls: NativeCalls) {
   }
 
   /** Upserts by client record id, in one transaction. */
-  function insert(records: Fields[], dataOrigin: string): string[] {
+  function storeRecords(records: Fields[], dataOrigin: string): string[] {
     const inserted = records.map((record) => ({
       ...parseRecord(record),
       metadata: {
@@ -153,7 +153,7 @@ export function simulateHealthConnect(calls: NativeCalls) {
         return state.records.find(({ metadata }) => metadata.id === recordId)!.locations;
       },
       readRecord(recordType: string, recordId: string) {
-        const record = query(recordType).find(({ metadata }) => metadata.id === recordId);
+        const record = queryRecords(recordType).find(({ metadata }) => metadata.id === recordId);
         requireFound(record);
         return toResult(record, true);
       },
@@ -165,7 +165,7 @@ export function simulateHealthConnect(calls: NativeCalls) {
           pageSize = 1000,
         } = options;
         requireArgument(range.startTime < range.endTime, "end time needs be after start time");
-        const matches = query(recordType)
+        const matches = queryRecords(recordType)
           .filter(({ startTime }) => range.startTime <= startTime && startTime < range.endTime)
           .filter(({ metadata }) => dataOriginFilter?.includes(metadata.dataOrigin) ?? true)
           .sort((first, second) => Date.parse(first.startTime) - Date.parse(second.startTime));
@@ -184,7 +184,7 @@ export function simulateHealthConnect(calls: NativeCalls) {
         requireArgument(records.length <= MAX_RECORDS_PER_CALL, "too many records");
         requirePermission(isGranted("write", records[0].recordType));
         requirePermission(!records[0].exerciseRoute || isGranted("write", "ExerciseRoute"));
-        return insert(records, OWN_PACKAGE);
+        return storeRecords(records, OWN_PACKAGE);
       },
       deleteRecordsByUuids(recordType: string, recordIds: string[]) {
         requirePermission(isGranted("write", recordType));
@@ -196,5 +196,10 @@ export function simulateHealthConnect(calls: NativeCalls) {
       },
     }),
   };
-  return { healthConnect: library as unknown as HealthConnectLibrary, state, appState, insert };
+  return {
+    healthConnect: library as unknown as HealthConnectLibrary,
+    state,
+    appState,
+    storeRecords,
+  };
 }

@@ -15,7 +15,7 @@ export function createNativeCalls() {
   let fault: Fault | null = null;
   const names: string[] = [];
 
-  async function invoke(name: string, call: () => unknown) {
+  async function invokeNativeCall(name: string, call: () => unknown) {
     const callIndex = names.push(name) - 1;
     if (!fault) return call();
     const isLater = fault.isPermanent && callIndex > fault.callIndex;
@@ -35,7 +35,7 @@ export function createNativeCalls() {
     intercept<Methods extends Record<string, (...values: never[]) => unknown>>(methods: Methods) {
       const entries = Object.entries(methods).map(([name, method]) => [
         name,
-        (...values: never[]) => invoke(name, () => method(...values)),
+        (...values: never[]) => invokeNativeCall(name, () => method(...values)),
       ]);
       return Object.fromEntries(entries) as Methods;
     },

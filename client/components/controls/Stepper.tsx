@@ -19,15 +19,15 @@ export function Stepper({
   onStep,
   children,
 }: PropsWithChildren<StepperProps>): ReactElement {
-  function step(direction: -1 | 1): void {
+  function handleStep(direction: -1 | 1): void {
     playSelectionHaptic();
     onStep(direction);
   }
   return (
     <View style={styles.stepper}>
-      <IconButton isFilled icon="minus" label={decreaseLabel} onPress={() => step(-1)} />
+      <IconButton isFilled icon="minus" label={decreaseLabel} onPress={() => handleStep(-1)} />
       <View style={styles.content}>{children}</View>
-      <IconButton isFilled icon="plus" label={increaseLabel} onPress={() => step(1)} />
+      <IconButton isFilled icon="plus" label={increaseLabel} onPress={() => handleStep(1)} />
     </View>
   );
 }

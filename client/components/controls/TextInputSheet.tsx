@@ -34,7 +34,7 @@ export function TextInputSheet({
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const errorMessage = findError(text);
 
-  function submit(): void {
+  function submitText(): void {
     setHasSubmitted(true);
     if (!errorMessage) onSubmit(text);
   }
@@ -46,7 +46,7 @@ export function TextInputSheet({
       onDismiss={onDismiss}
       actions={
         <>
-          <Button variant="accent" label={t("common.save")} isBusy={isBusy} onPress={submit} />
+          <Button variant="accent" label={t("common.save")} isBusy={isBusy} onPress={submitText} />
           <Button label={t("common.cancel")} onPress={onDismiss} />
         </>
       }
@@ -60,7 +60,7 @@ export function TextInputSheet({
         defaultValue={initialText}
         errorMessage={hasSubmitted ? errorMessage : undefined}
         onChangeText={setText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitText}
         {...inputProps}
       />
     </Sheet>

@@ -1,7 +1,8 @@
 import range from "lodash/range";
 
 import type { ChartAxis } from "./chartSeries";
-import { findRoundDistance, type UnitSystem } from "./roundDistance";
+import type { UnitSystem } from "../units";
+import { findRoundDistance } from "./roundDistance";
 
 const SECONDS_PER_DAY = 86_400;
 const TIME_STEPS_SEC = [

@@ -3,7 +3,7 @@ import minBy from "lodash/minBy";
 import { getDurationSec, type TimeRange } from "../ranges";
 import { forEachChunk, type TaskContext } from "../task";
 import type { SampleSeries } from "../workout/model";
-import { downsample, MIN_GAP_SEC, type ChartColumns, type ChartPoint } from "./downsample";
+import { downsampleColumns, MIN_GAP_SEC, type ChartColumns, type ChartPoint } from "./downsample";
 
 const MIN_GAP_M = 1000;
 /** A series that varies by less than this fraction is constant, apart from rounding error. */
@@ -32,7 +32,7 @@ export async function buildSeries(
 ): Promise<ChartSeries | null> {
   if (!(axis.length > 0)) return null;
   const minGapLength = axis.kind === "time" ? MIN_GAP_SEC : MIN_GAP_M;
-  const lines = await downsample(columns, axis.length, minGapLength, task);
+  const lines = await downsampleColumns(columns, axis.length, minGapLength, task);
   const values = lines.flat().map(({ value }) => value);
   if (values.length === 0) return null;
   const [minValue, maxValue] = [Math.min(...values), Math.max(...values)];

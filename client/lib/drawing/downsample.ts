@@ -118,7 +118,7 @@ function getBucketPoints(
  * Returns the lines between gaps, ascending by `x` within [0, `axisLength`]. Noise is averaged,
  * and peaks keep their recorded value. `axisLength` must be positive.
  */
-export async function downsample(
+export async function downsampleColumns(
   columns: ChartColumns,
   axisLength: number,
   minGapLength: number,

@@ -24,11 +24,11 @@ function clipStep(start: Point, end: Point, size: Size): [Point, Point] | null {
   const [entryY, exitY] = clipAxis(start.y, deltaY, size.height);
   const [entry, exit] = [Math.max(0, entryX, entryY), Math.min(1, exitX, exitY)];
   if (entry > exit) return null;
-  const interpolate = (fraction: number): Point => ({
+  const interpolatePoint = (fraction: number): Point => ({
     x: start.x + fraction * deltaX,
     y: start.y + fraction * deltaY,
   });
-  return [entry === 0 ? start : interpolate(entry), exit === 1 ? end : interpolate(exit)];
+  return [entry === 0 ? start : interpolatePoint(entry), exit === 1 ? end : interpolatePoint(exit)];
 }
 
 /**

@@ -1,10 +1,6 @@
-const UNIT_LENGTHS_M = {
-  metric: { length: 1, distance: 1000 },
-  imperial: { length: 0.3048, distance: 1609.344 },
-};
-const ROUND_MULTIPLES = [5, 2, 1];
+import { UNIT_LENGTHS_M, type UnitSystem } from "../units";
 
-export type UnitSystem = keyof typeof UNIT_LENGTHS_M;
+const ROUND_MULTIPLES = [5, 2, 1];
 
 /** `count` whole units: `length` is meters or feet, `distance` is kilometers or miles. */
 export interface RoundDistance {

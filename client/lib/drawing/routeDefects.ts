@@ -39,7 +39,7 @@ function selectMarkers(points: Point[], viewport: Viewport): Point[] {
   ).slice(0, MAX_MARKER_COUNT);
 }
 
-function contains(ranges: readonly IndexRange[], index: number): boolean {
+function isIndexInRanges(ranges: readonly IndexRange[], index: number): boolean {
   return ranges.some(({ startIndex, endIndex }) => startIndex <= index && index < endIndex);
 }
 
@@ -53,14 +53,14 @@ export function layoutDefects(
     (gap) =>
       gap.kind !== "segmentBreak" &&
       isBreakVisible(geometry, viewport, gap) &&
-      contains(ranges, gap.fromIndex) &&
-      contains(ranges, gap.toIndex),
+      isIndexInRanges(ranges, gap.fromIndex) &&
+      isIndexInRanges(ranges, gap.toIndex),
   );
   const problemLines = joinGaps(gaps.filter(({ kind }) => kind === "problemGap"));
   const gapEnds = problemLines
     .flatMap((line) => [line[0], line[line.length - 1]])
     .map((index) => locateRecord(geometry.projection, viewport, index));
-  const spikes = geometry.spikeLines.filter(({ tipIndex }) => contains(ranges, tipIndex));
+  const spikes = geometry.spikeLines.filter(({ tipIndex }) => isIndexInRanges(ranges, tipIndex));
   const minorLines = joinGaps(gaps.filter(({ kind }) => kind === "minorGap"));
   return {
     gapPath: buildRecordPath(geometry, viewport, [...minorLines, ...problemLines]),

@@ -8,7 +8,7 @@ import { ImportError } from "./types";
 const INPUT_CHUNK_SIZE_BYTES = 1024;
 
 /** Stops at the file size limit. A stream that is cut short yields the bytes before the cut. */
-export async function gunzip(bytes: Uint8Array, task: TaskContext): Promise<Uint8Array> {
+export async function decompressGzip(bytes: Uint8Array, task: TaskContext): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
   let sizeBytes = 0;
   const stream = new Gunzip((chunk) => {

@@ -2,7 +2,7 @@ import { createSubtask, type TaskContext } from "../task";
 import type { Track } from "../track/model";
 import { assertFileSize } from "./bytes";
 import type { FileContent } from "./fileContent";
-import { gunzip } from "./gunzip";
+import { decompressGzip } from "./gunzip";
 import { detectBinaryFormat } from "./signature";
 import { clearColumn, hasNonZeroValue } from "./trackBuilder";
 import { ImportError, type ImportWarning, type ParsedFile } from "./types";
@@ -23,7 +23,7 @@ export async function readActivityFile(
   if (detectBinaryFormat(bytes) !== "gzip") {
     return buildParsedFile(await readContent(bytes, task, batchSizeBytes), task);
   }
-  const inflatedBytes = await gunzip(bytes, createSubtask(task, 0, GUNZIP_PROGRESS_SHARE));
+  const inflatedBytes = await decompressGzip(bytes, createSubtask(task, 0, GUNZIP_PROGRESS_SHARE));
   const readTask = createSubtask(task, GUNZIP_PROGRESS_SHARE, 1);
   return buildParsedFile(await readContent(inflatedBytes, readTask, batchSizeBytes), task);
 }

@@ -29,8 +29,13 @@ export async function buildAlignmentOverlay(
   for (const kind of sortBy(kinds, (other) => other.evidence !== evidence)) {
     const signals = await readSignals(pair, kind, task);
     if (!signals) continue;
-    const file = await downsample(signals.file, pair.fileWindow, pair.fileRange, task);
-    const workout = await downsample(signals.workout, pair.workoutWindow, pair.workoutWindow, task);
+    const file = await downsampleSignal(signals.file, pair.fileWindow, pair.fileRange, task);
+    const workout = await downsampleSignal(
+      signals.workout,
+      pair.workoutWindow,
+      pair.workoutWindow,
+      task,
+    );
     return {
       file: { metric: kind.fileMetric, ...file },
       workout: { metric: kind.workoutMetric, ...workout },
@@ -40,7 +45,7 @@ export async function buildAlignmentOverlay(
 }
 
 /** `signal` covers `window`; the result covers the part of it that is within `recordedRange`. */
-async function downsample(
+async function downsampleSignal(
   signal: Float64Array,
   window: TimeRange,
   recordedRange: TimeRange,

@@ -43,6 +43,7 @@ export async function assessSources(
   const file = await prepareFile(sources, AS_RECORDED, task);
   const fileRange = file?.timeRange ?? null;
   const contents = await findContents(file, recording, task);
+  task.reportProgress(0.3);
   const defects = await findRouteDefects(recording, task);
   const hasOverrun = Boolean(
     fileRange && recording && getFileOverrunSec(fileRange, recording.workout),

@@ -24,15 +24,18 @@ export async function buildRepairPlan(input: RepairInput, task: TaskContext): Pr
   const source = doesModeNeedFile(options.mode) ? input.file : null;
   const recording = doesModeNeedWorkout(options.mode) ? input.recording : null;
   const file = await prepareFile({ file: source, recording }, options, task);
+  task.reportProgress(0.3);
   const timelines = getTimelines(file, recording);
   const context = await createContext({ ...input, file: source, recording }, file, task);
   if (typeof context === "string") return { status: "blocked", blocker: context, timelines };
 
   const { route, measuredPoints } = await buildRoutes(context, task);
+  task.reportProgress(0.6);
   const blocker = findRouteBlocker(context, route);
   if (blocker) return { status: "blocked", blocker, timelines };
 
   const completeDraft = await buildDraft(repairJobId, context, route.points, measuredPoints, task);
+  task.reportProgress(0.85);
   const { draft, omittedItems } = await applyCapabilities(completeDraft, capabilities, task);
   const { totals } = await accumulateRouteDistance(route.points, context.clock, task);
   const warnings = [

@@ -4,7 +4,7 @@ import { getRecordCount, type Track } from "../track/model";
 import { sortByTime } from "../track/timeOrder";
 import type { ActiveClock } from "../workout/activeClock";
 import { computeColumn, selectPoints } from "./records";
-import { interpolate, type RunningTotal } from "./runningTotal";
+import { interpolateValue, type RunningTotal } from "./runningTotal";
 import { subdivideRoute } from "./subdivideRoute";
 
 /** A plan has no points on a straight leg, which would read as a signal loss once it is timed. */
@@ -34,7 +34,7 @@ export async function estimateTimes(
   };
   const scale = totals[totals.length - 1] / distancesM[pointCount - 1];
   const estimateTimeMs = (index: number): number =>
-    Math.round(clock.toTimeMs(interpolate(totals, activeMs, distancesM[index] * scale)));
+    Math.round(clock.toTimeMs(interpolateValue(totals, activeMs, distancesM[index] * scale)));
   const timeMs = await computeColumn(pointCount, estimateTimeMs, task);
   // Repeated points get the same time, and are dropped here.
   return sortByTime({ ...points, timeMs }, task);

@@ -5,7 +5,7 @@ import { forEachSample } from "../workout/series";
 import type { Route } from "./buildRoutes";
 import type { RepairContext } from "./context";
 import { doesModeRepairRoute } from "./metricSources";
-import { accumulateSamples, interpolate } from "./runningTotal";
+import { accumulateSamples, interpolateValue } from "./runningTotal";
 import type { RepairFile, RepairNote, RepairTimelines, RepairWarning } from "./types";
 
 const MIN_OVERLAP_FRACTION = 0.5;
@@ -81,7 +81,7 @@ export async function findCoverageWarnings(
 
   const { activeMs, totals } = await accumulateSamples(workoutSamples.distance, clock, task);
   const getTotalM = (timeMs: number): number =>
-    interpolate(activeMs, totals, clock.toActiveMs(timeMs));
+    interpolateValue(activeMs, totals, clock.toActiveMs(timeMs));
   let distanceM = workoutDistanceM;
   const subtractCovered = (startMs: number, endMs: number): void => {
     distanceM -= getTotalM(endMs) - getTotalM(startMs);

@@ -48,7 +48,7 @@ export function getSortedTimeRange({ timeMs }: Track): TimeRange {
   return { startMs: timeMs[0], endMs: timeMs[timeMs.length - 1] };
 }
 
-export async function someIndex(
+export async function hasMatchingIndex(
   count: number,
   predicate: (index: number) => boolean,
   task: TaskContext,

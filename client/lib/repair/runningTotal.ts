@@ -21,7 +21,11 @@ export interface RunningTotal {
 }
 
 /** Interpolates linearly over the non-decreasing `inputs`, and holds the values at their ends. */
-export function interpolate(inputs: Float64Array, outputs: Float64Array, input: number): number {
+export function interpolateValue(
+  inputs: Float64Array,
+  outputs: Float64Array,
+  input: number,
+): number {
   const nextIndex = sortedLastIndex(inputs, input);
   if (nextIndex === 0) return outputs[0];
   const index = nextIndex - 1;
@@ -95,7 +99,7 @@ export async function sampleRunningTotal(
   task: TaskContext,
 ): Promise<SampleSeries | undefined> {
   const getTotal = (timeMs: number): number => {
-    const total = interpolate(activeMs, totals, clock.toActiveMs(timeMs));
+    const total = interpolateValue(activeMs, totals, clock.toActiveMs(timeMs));
     return shouldRound ? Math.round(total) : total;
   };
   const durationMs = Math.max(SAMPLE_DURATION_MS, Math.ceil(clock.durationMs / MAX_SAMPLE_COUNT));

@@ -4,7 +4,7 @@ import { isOnFoot, type WorkoutRecording } from "../workout/model";
 import { doesModeRepairRoute } from "./metricSources";
 import { doesModeNeedFile, doesModeNeedWorkout } from "./options";
 import type { PreparedTrack } from "./prepareTrack";
-import { countPoints, someIndex } from "./records";
+import { countPoints, hasMatchingIndex } from "./records";
 import type { Metric, RepairBlocker, RepairMode } from "./types";
 
 export const MIN_ROUTE_POINT_COUNT = 2;
@@ -73,5 +73,5 @@ export function findContentBlocker(
 
 /** A sensor that is absent is often recorded as a series of zeros. */
 function hasPositiveValue(column: Float64Array, task: TaskContext): Promise<boolean> {
-  return someIndex(column.length, (index) => column[index] > 0, task);
+  return hasMatchingIndex(column.length, (index) => column[index] > 0, task);
 }

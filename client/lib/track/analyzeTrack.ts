@@ -21,11 +21,14 @@ export async function analyzeTrack(
   workout: WorkoutTimes | null = null,
 ): Promise<TrackAnalysis> {
   const steps = await measureSteps(track, task);
+  task.reportProgress(0.25);
   const statistics = await summarizeSteps(steps, activityType, task);
   const segments = await summarizeSegments(steps, task);
   const gaps = await findGapsInSteps(steps, activityType, task);
+  task.reportProgress(0.6);
   const despikedSteps = await despikeSteps(steps, activityType, task);
   const spikes = await listSpikes(steps, despikedSteps, task);
+  task.reportProgress(0.85);
   const despikedGaps =
     spikes.length > 0 ? await findGapsInSteps(despikedSteps, activityType, task) : gaps;
 

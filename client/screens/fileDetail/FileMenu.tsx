@@ -22,7 +22,7 @@ export function FileMenu({ file }: { file: StoredFile }): ReactElement | null {
   const navigation = useNavigation();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const openMenu = useCallback(() => setSheetName("menu"), []);
-  const dismiss = (): void => setSheetName(null);
+  const closeSheet = (): void => setSheetName(null);
   useHeaderButton("more-horizontal", t("common.moreActions"), openMenu);
 
   const items: MenuItem[] = [
@@ -49,22 +49,22 @@ export function FileMenu({ file }: { file: StoredFile }): ReactElement | null {
 
   switch (sheetName) {
     case "menu":
-      return <MenuSheet title={file.name} items={items} onDismiss={dismiss} />;
+      return <MenuSheet title={file.name} items={items} onDismiss={closeSheet} />;
     case "rename":
-      return <RenameSheet file={file} onDismiss={dismiss} />;
+      return <RenameSheet file={file} onDismiss={closeSheet} />;
     case "activityType":
-      return <ActivityTypeSheet file={file} onDismiss={dismiss} />;
+      return <ActivityTypeSheet file={file} onDismiss={closeSheet} />;
     case "export":
       return (
         <ExportSheet
           title={t("exporting.fileTitle")}
           message={t("exporting.fileMessage")}
           runExport={(options) => exportFile(services, file.id, options)}
-          onDismiss={dismiss}
+          onDismiss={closeSheet}
         />
       );
     case "delete":
-      return <DeleteFileSheet file={file} onDismiss={dismiss} onDeleted={navigation.goBack} />;
+      return <DeleteFileSheet file={file} onDismiss={closeSheet} onDeleted={navigation.goBack} />;
     case null:
       return null;
   }

@@ -54,7 +54,7 @@ export const SourceSection = memo(function SourceSection({
   const needsConsent = error instanceof CodedError && error.code === "routeConsentRequired";
   const closePicker = (): void => onOpenPicker(null);
 
-  function select(ids: Partial<SourceIds>): void {
+  function selectAndClose(ids: Partial<SourceIds>): void {
     closePicker();
     selectSources(ids);
   }
@@ -108,14 +108,14 @@ export const SourceSection = memo(function SourceSection({
       {openPicker === "file" && (
         <FilePickerSheet
           range={item?.workout ?? null}
-          onSelect={(id) => select({ fileId: id })}
+          onSelect={(id) => selectAndClose({ fileId: id })}
           onDismiss={closePicker}
         />
       )}
       {openPicker === "workout" && (
         <WorkoutPickerSheet
           range={file?.summary.timeRange ?? null}
-          onSelect={(uuid) => select({ targetWorkoutUuid: uuid })}
+          onSelect={(uuid) => selectAndClose({ targetWorkoutUuid: uuid })}
           onDismiss={closePicker}
         />
       )}

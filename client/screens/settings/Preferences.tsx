@@ -6,7 +6,8 @@ import { Field } from "@/components/controls/Field";
 import { PillGroup } from "@/components/controls/PillGroup";
 import { RowGroup } from "@/components/surface/RowGroup";
 import { useSettings, useUpdateSettings } from "@/hooks/useSettings";
-import { APPEARANCES, UNIT_SYSTEMS } from "@/services/settings/settingsStore";
+import { UNIT_SYSTEMS } from "@/lib/units";
+import { APPEARANCES } from "@/services/settings/settingsStore";
 
 export function Preferences(): ReactElement {
   const { t } = useTranslation();

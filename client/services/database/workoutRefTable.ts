@@ -33,10 +33,11 @@ const SELECT_STATEMENT = `
   SELECT
     iif(routeExpiresAtMs <= ?, NULL, routeSummary) AS routeSummary,
     EXISTS (
-      SELECT 1 FROM workoutRefs
-      WHERE originalUuid = requested.value
-        AND originalUuid NOT IN (SELECT ifnull(originalUuid, '') FROM pendingRollbacks)
-        AND uuid NOT IN (SELECT ifnull(resultWorkoutUuid, '') FROM repairJobs WHERE error NOT NULL)
+      SELECT 1 FROM workoutRefs AS replacement
+      WHERE replacement.originalUuid = requested.value AND coalesce(
+        (SELECT error IS NULL FROM repairJobs WHERE resultWorkoutUuid = replacement.uuid),
+        NOT EXISTS (SELECT 1 FROM pendingRollbacks WHERE originalUuid = requested.value)
+      )
     ) AS hasReplacement
   FROM json_each(?) AS requested LEFT JOIN workoutRefs ON uuid = requested.value
   ORDER BY requested.key`;

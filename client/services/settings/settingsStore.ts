@@ -1,14 +1,12 @@
 import pLimit from "p-limit";
 import { z } from "zod";
 import { ACTIVITY_TYPES, type ActivityType } from "@/lib/track/model";
+import { UNIT_SYSTEMS, type UnitSystem } from "@/lib/units";
 import { mapStorageErrors } from "../database/storageError";
 import type { KeyValueStore } from "../platform";
 import { readStoredObject } from "../readStoredObject";
 
 export const SETTINGS_KEY = "settings";
-
-export const UNIT_SYSTEMS = ["metric", "imperial"] as const;
-export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
 export const APPEARANCES = ["system", "dark", "light"] as const;
 export type Appearance = (typeof APPEARANCES)[number];

@@ -18,7 +18,7 @@ const withDropoutAndSpike = buildRecording({
 });
 const withIntactRoute = buildRecording({ route: intact });
 
-function assess(track: Track | null, recording: WorkoutRecording | null) {
+function assessPair(track: Track | null, recording: WorkoutRecording | null) {
   return assessSources({ file: track && { track, activityType: "run" }, recording }, task);
 }
 
@@ -34,11 +34,11 @@ test.each([
   ["newFromGpx", "no workout", intact, null],
   ["replaceRoute", "a planned route and no workout", plan, null],
 ])("recommends %s for %s", async (mode, _, track, recording) => {
-  expect((await assess(track, recording)).recommendedMode).toBe(mode);
+  expect((await assessPair(track, recording)).recommendedMode).toBe(mode);
 });
 
 test("gives the reason for each impossible mode", async () => {
-  expect((await assess(plan, withIntactRoute)).modes).toMatchObject({
+  expect((await assessPair(plan, withIntactRoute)).modes).toMatchObject({
     merge: { blocker: "fileHasNoTimes" },
     newFromGpx: { blocker: "fileHasNoTimes" },
     fillGaps: { blocker: "noGapsToFill" },
@@ -48,13 +48,13 @@ test("gives the reason for each impossible mode", async () => {
 });
 
 test("allows fillGaps when the file runs well past the workout", async () => {
-  const { modes } = await assess(buildTrack({ recordCount: 1200 }), withIntactRoute);
+  const { modes } = await assessPair(buildTrack({ recordCount: 1200 }), withIntactRoute);
   expect(modes.fillGaps.blocker).toBeNull();
 });
 
 test("defaults each metric to the source that has it", async () => {
   const recording = buildRecording({ samples: { power: buildSeries(200) } });
-  const { modes } = await assess(buildWorkoutTrack({ heartRate: 140 }), recording);
+  const { modes } = await assessPair(buildWorkoutTrack({ heartRate: 140 }), recording);
   expect(modes.merge.defaultMetricSources).toEqual({
     route: "gpx",
     distance: "gpx",
@@ -66,7 +66,7 @@ test("defaults each metric to the source that has it", async () => {
 });
 
 test("gives the reason for each impossible source", async () => {
-  const { modes } = await assess(intact, buildRecording());
+  const { modes } = await assessPair(intact, buildRecording());
   expect(modes.merge.sourceBlockers.power).toEqual({
     gpx: "missingInFile",
     workout: "missingInWorkout",
@@ -81,6 +81,6 @@ test("gives the reason for each impossible source", async () => {
 
 test("keeps the watch's distance in removeSpikes when the route lacks a part of it", async () => {
   const route = removeRecords(intact, { startIndex: 300, endIndex: 601 });
-  const { modes } = await assess(null, buildRecording({ route, distanceM: 1800 }));
+  const { modes } = await assessPair(null, buildRecording({ route, distanceM: 1800 }));
   expect(modes.removeSpikes.defaultMetricSources.distance).toBe("workout");
 });

@@ -3,7 +3,7 @@ import {
   subscribeToPrivacyRationale,
 } from "@/services/health/privacyRationale";
 
-async function subscribe(initialUrl: string | null) {
+async function subscribeWithUrl(initialUrl: string | null) {
   const addEventListener = jest.fn().mockReturnValue({ remove: jest.fn() });
   const listener = jest.fn();
   subscribeToPrivacyRationale(
@@ -15,15 +15,15 @@ async function subscribe(initialUrl: string | null) {
 }
 
 it("reports a cold start for the privacy rationale", async () => {
-  expect((await subscribe(PRIVACY_RATIONALE_URL)).listener).toHaveBeenCalledTimes(1);
+  expect((await subscribeWithUrl(PRIVACY_RATIONALE_URL)).listener).toHaveBeenCalledTimes(1);
 });
 
 it("reports a request while the app runs", async () => {
-  const { listener, openUrl } = await subscribe(null);
+  const { listener, openUrl } = await subscribeWithUrl(null);
   openUrl(PRIVACY_RATIONALE_URL);
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
 it("ignores an opened file", async () => {
-  expect((await subscribe("content://downloads/ride.gpx")).listener).not.toHaveBeenCalled();
+  expect((await subscribeWithUrl("content://downloads/ride.gpx")).listener).not.toHaveBeenCalled();
 });

@@ -17,7 +17,7 @@ import { buildTrack } from "@test/trackBuilders";
 
 const DRAFT = createDraft(createRun(), { elevationGainM: 8 });
 
-function withHeartRate(...samples: number[][]) {
+function buildHeartRateDraft(...samples: number[][]) {
   return { samples: { heartRate: createSeries(samples) } };
 }
 
@@ -29,10 +29,10 @@ const INVALID_DRAFTS: [string, Partial<WorkoutDraft>][] = [
   ["a point without a position", { route: buildTrack({ latitude: [47, NaN] }) }],
   ["two points at one time", { route: buildTrack({ elapsedSec: [1, 1] }) }],
   ["a point at the end", { route: buildTrack({ elapsedSec: [0, 600] }) }],
-  ["an empty series", withHeartRate()],
-  ["a NaN sample", withHeartRate(createSample(1, 1, NaN))],
-  ["a reversed sample", withHeartRate(createSample(2, 1, 100))],
-  ["a sample before the start", withHeartRate(createSample(-1, -1, 100))],
+  ["an empty series", buildHeartRateDraft()],
+  ["a NaN sample", buildHeartRateDraft(createSample(1, 1, NaN))],
+  ["a reversed sample", buildHeartRateDraft(createSample(2, 1, 100))],
+  ["a sample before the start", buildHeartRateDraft(createSample(-1, -1, 100))],
   [
     "a type that the store lacks",
     {

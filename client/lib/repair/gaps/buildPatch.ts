@@ -6,7 +6,7 @@ import { computeStepDistanceM } from "../../track/distance";
 import { getRecordCount, type Track } from "../../track/model";
 import { sliceTrack } from "../../track/selection";
 import type { ActiveClock } from "../../workout/activeClock";
-import { filterRecords, someIndex } from "../records";
+import { filterRecords, hasMatchingIndex } from "../records";
 import { blendPoints, type PatchEnd } from "./blendPoints";
 import { findJoin, type FillSource, type Join } from "./findJoin";
 import type { RouteGap } from "./routeGaps";
@@ -92,5 +92,5 @@ function createOpenEnd(activeMs: number): PatchEnd {
 async function doesLeaveStart(points: Track, task: TaskContext): Promise<boolean> {
   const isAway = (index: number): boolean =>
     computeStepDistanceM(points, 0, index) > STANDSTILL_RADIUS_M;
-  return someIndex(getRecordCount(points), isAway, task);
+  return hasMatchingIndex(getRecordCount(points), isAway, task);
 }

@@ -69,7 +69,10 @@ export async function searchOffset(
     return significance >= (isUnique ? MIN_CORROBORATED_SIGNIFICANCE : MIN_SIGNIFICANCE) ? 0 : null;
   }
   if (significance < getMinSignificance(precise)) return null;
-  if (!beatsUnshifted(best, measureRobustFit) && !beatsUnshifted(precise, measurePreciseFit))
+  if (
+    !isBetterThanZeroOffset(best, measureRobustFit) &&
+    !isBetterThanZeroOffset(precise, measurePreciseFit)
+  )
     return 0;
   return isUnique ? precise.offsetSec : null;
 }
@@ -105,7 +108,7 @@ async function refineOffset(
 }
 
 /** Compares residuals only: a longer overlap is no reason to move a clock. */
-function beatsUnshifted(fit: Fit, measureFit: MeasureFit): boolean {
+function isBetterThanZeroOffset(fit: Fit, measureFit: MeasureFit): boolean {
   const { residual } = measureFit(0, FINE_SAMPLE_COUNT);
   return isDistinctlyBetter(fit, { residual, overlapSec: fit.overlapSec });
 }

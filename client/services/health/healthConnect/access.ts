@@ -38,7 +38,7 @@ export async function getAvailability(
 }
 
 /** Initializes the client and returns the current grants. */
-export async function connect(healthConnect: HealthConnectLibrary): Promise<Grants> {
+export async function initializeClient(healthConnect: HealthConnectLibrary): Promise<Grants> {
   const availability = await getAvailability(healthConnect);
   if (availability !== "available") {
     throw new HealthError("healthUnavailable", `Health Connect availability is ${availability}.`);
@@ -59,7 +59,7 @@ export async function getAccess({
   if (availability !== "available") {
     return { availability, read: "notRequested", write: "notRequested" };
   }
-  const grants = await connect(healthConnect);
+  const grants = await initializeClient(healthConnect);
   const getStatus = async (
     accessType: AccessType,
   ): Promise<"granted" | "denied" | "notRequested"> => {
@@ -82,7 +82,7 @@ export async function requestAccess(
   { healthConnect, keyValueStore }: HealthConnectDependencies,
   accessType: AccessType,
 ): Promise<void> {
-  await connect(healthConnect);
+  await initializeClient(healthConnect);
   await healthConnect.requestPermission(
     REQUESTED_NAMES[accessType].map((recordType) => ({ accessType, recordType })),
   );

@@ -3,7 +3,7 @@ import { SAMPLE_TYPES, type WorkoutDraft } from "@/lib/workout/model";
 import type { HealthStore, WritePermission } from "../healthStore";
 import { createHealthStore } from "../storeAdapter";
 import {
-  connect,
+  initializeClient,
   findUnwritableContents,
   getAccess,
   getAvailability,
@@ -25,14 +25,14 @@ export function createHealthConnectStore(dependencies: HealthConnectDependencies
   const { clearCache, ...readMethods } = createWorkoutReader(dependencies);
 
   async function findMissingPermissions(draft: WorkoutDraft): Promise<WritePermission[]> {
-    const grants = await connect(healthConnect);
+    const grants = await initializeClient(healthConnect);
     return findUnwritableContents(grants, draft.activityType, listSessionContents(draft));
   }
 
   /** The library crashes the app if it opens a screen that is not installed. */
   async function openScreen(open: () => void): Promise<void> {
     if ((await getAvailability(healthConnect)) === "installRequired") return openUrl(INSTALL_URL);
-    await connect(healthConnect);
+    await initializeClient(healthConnect);
     open();
   }
 

@@ -3,7 +3,7 @@ import chunk from "lodash/chunk";
 import type { TimeRange } from "@/lib/ranges";
 
 import { assertWriteGranted } from "../repairTag";
-import { connect, findUnwritableContents, type Grants } from "./access";
+import { initializeClient, findUnwritableContents, type Grants } from "./access";
 import type { DataRecordType, HealthConnectDependencies } from "./nativeTypes";
 import { findJobSessions, readJobRecords, type JobScope } from "./recordQueries";
 import { DATA_RECORD_TYPES, getDataRecordType } from "./recordTypes";
@@ -41,7 +41,7 @@ export async function deleteRepair(
   writtenRange?: TimeRange,
 ): Promise<void> {
   const { healthConnect, packageName: dataOrigin } = dependencies;
-  const grants = await connect(healthConnect);
+  const grants = await initializeClient(healthConnect);
   assertWriteGranted(findUnwritableContents(grants, "other", ["workout"]));
 
   const sessions = await findJobSessions(dependencies, repairJobId);

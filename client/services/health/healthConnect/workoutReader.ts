@@ -2,7 +2,7 @@ import type { Workout } from "@/lib/workout/model";
 
 import { HealthError, type HealthStore } from "../healthStore";
 import { createNotFoundError } from "../storeAdapter";
-import { connect, type Grants } from "./access";
+import { initializeClient, type Grants } from "./access";
 import { toInterval } from "./intervals";
 import type { HealthConnectDependencies, StoredLocation, StoredSession } from "./nativeTypes";
 import { readSamples, readTotal } from "./readSamples";
@@ -51,7 +51,7 @@ export function createWorkoutReader({
 
   return {
     async listWorkouts(fromMs, toMs, pageToken) {
-      const grants = await connect(healthConnect);
+      const grants = await initializeClient(healthConnect);
       assertSessionsReadable(grants);
       const page = await healthConnect.readRecords("ExerciseSession", {
         timeRangeFilter: { operator: "between", ...toInterval({ startMs: fromMs, endMs: toMs }) },
@@ -71,7 +71,7 @@ export function createWorkoutReader({
     },
 
     async getWorkout(uuid) {
-      const grants = await connect(healthConnect);
+      const grants = await initializeClient(healthConnect);
       const stored = await readSession(uuid, grants);
       if (!stored) return null;
       const session = toSession(stored, packageName);
@@ -84,7 +84,7 @@ export function createWorkoutReader({
     },
 
     async getRoute(uuid, task) {
-      const stored = await readSession(uuid, await connect(healthConnect));
+      const stored = await readSession(uuid, await initializeClient(healthConnect));
       if (!stored) throw createNotFoundError(uuid);
       const { exerciseRoute } = stored;
       const isWithheld = exerciseRoute.type === "CONSENT_REQUIRED";
@@ -93,12 +93,12 @@ export function createWorkoutReader({
     },
 
     async requestRouteConsent(uuid) {
-      await connect(healthConnect);
+      await initializeClient(healthConnect);
       consentedRoutes.set(uuid, await healthConnect.requestExerciseRoute(uuid));
     },
 
     async getSamples(uuid, type, task) {
-      const grants = await connect(healthConnect);
+      const grants = await initializeClient(healthConnect);
       return readSamples(healthConnect, grants, await getSession(uuid, grants), type, task);
     },
 

@@ -10,7 +10,7 @@ import type { HealthKitDependencies } from "./nativeTypes";
 import { readSamples } from "./readSamples";
 import { readRoute } from "./route";
 import { getStoreAttributes } from "./workoutMapping";
-import { findWorkout, listWorkouts, withWorkout } from "./workoutQueries";
+import { findWorkout, listWorkouts, mapWorkoutProxy } from "./workoutQueries";
 import { writeDraft } from "./writeDraft";
 
 const HEALTH_APP_URL = "x-apple-health://";
@@ -53,11 +53,11 @@ export function createHealthKitStore(dependencies: HealthKitDependencies): Healt
 
     listWorkouts: (fromMs, toMs, pageToken) => listWorkouts(healthKit, fromMs, toMs, pageToken),
     getWorkout: (uuid) => findWorkout(healthKit, uuid),
-    getRoute: (uuid, task) => withWorkout(healthKit, uuid, (stored) => readRoute(stored, task)),
+    getRoute: (uuid, task) => mapWorkoutProxy(healthKit, uuid, (stored) => readRoute(stored, task)),
     // The read permission covers every route.
     requestRouteConsent: () => Promise.resolve(),
     getSamples: (uuid, type, task) =>
-      withWorkout(healthKit, uuid, (stored) => readSamples(dependencies, stored, type, task)),
+      mapWorkoutProxy(healthKit, uuid, (stored) => readSamples(dependencies, stored, type, task)),
 
     writeDraft: (draft, task) => writeDraft(dependencies, draft, task),
     deleteRepair: (repairJobId) => deleteRepair(healthKit, repairJobId),

@@ -7,7 +7,7 @@ import { JOB_ID_KEY } from "./metadata";
 import type { HealthKitLibrary } from "./nativeTypes";
 import { ALL_QUANTITY_TYPES, ROUTE_TYPE, WORKOUT_TYPE, type ObjectType } from "./objectTypes";
 import { getStoreAttributes } from "./workoutMapping";
-import { NO_LIMIT, withWorkouts } from "./workoutQueries";
+import { NO_LIMIT, mapWorkoutProxies } from "./workoutQueries";
 
 async function deleteObjects(
   healthKit: HealthKitLibrary,
@@ -31,7 +31,7 @@ export async function deleteRepair(
   if (workoutStatus === "denied") assertWriteGranted(["workout"]);
 
   const filter = { metadata: { withMetadataKey: JOB_ID_KEY, value: repairJobId } };
-  await withWorkouts(healthKit, { limit: NO_LIMIT, filter }, async (workouts) => {
+  await mapWorkoutProxies(healthKit, { limit: NO_LIMIT, filter }, async (workouts) => {
     for (const { workout, tag, proxy } of workouts) {
       const { nativeType } = getStoreAttributes(workout);
       const contents = tag?.contents ?? [];

@@ -21,7 +21,7 @@ export interface StoredWorkout {
 }
 
 /** Each proxy holds native memory, and is released when `consume` settles. */
-export async function withWorkouts<Result>(
+export async function mapWorkoutProxies<Result>(
   healthKit: HealthKitLibrary,
   options: WorkoutQueryOptions,
   consume: (workouts: StoredWorkout[]) => Result | Promise<Result>,
@@ -42,19 +42,19 @@ export async function withWorkouts<Result>(
 }
 
 /** Rejects with "workoutNotFound" if the store has no such workout. */
-export function withWorkout<Result>(
+export function mapWorkoutProxy<Result>(
   healthKit: HealthKitLibrary,
   uuid: string,
   consume: (workout: StoredWorkout) => Result | Promise<Result>,
 ): Promise<Result> {
-  return withWorkouts(healthKit, createUuidQuery(uuid), ([stored]) => {
+  return mapWorkoutProxies(healthKit, createUuidQuery(uuid), ([stored]) => {
     if (!stored) throw createNotFoundError(uuid);
     return consume(stored);
   });
 }
 
 export function findWorkout(healthKit: HealthKitLibrary, uuid: string): Promise<Workout | null> {
-  return withWorkouts(healthKit, createUuidQuery(uuid), ([stored]) => stored?.workout ?? null);
+  return mapWorkoutProxies(healthKit, createUuidQuery(uuid), ([stored]) => stored?.workout ?? null);
 }
 
 /** With a malformed value, the library's `uuid` filter matches everything and `uuids` nothing. */
@@ -69,7 +69,7 @@ function queryByStart(
   limit: number,
 ): Promise<Workout[]> {
   const date = { startDate: new Date(fromMs), endDate: new Date(toMs), strictStartDate: true };
-  return withWorkouts(healthKit, { limit, ascending: false, filter: { date } }, (workouts) =>
+  return mapWorkoutProxies(healthKit, { limit, ascending: false, filter: { date } }, (workouts) =>
     workouts.map(({ workout }) => workout),
   );
 }

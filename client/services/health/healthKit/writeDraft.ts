@@ -7,7 +7,7 @@ import type { HealthKitDependencies, HealthKitExtras } from "./nativeTypes";
 import { getObjectType, UNITS } from "./objectTypes";
 import { writeRoute } from "./route";
 import { toNativeWorkout } from "./workoutMapping";
-import { withWorkout } from "./workoutQueries";
+import { mapWorkoutProxy } from "./workoutQueries";
 
 /** Bounds the time that one call spends converting its arguments on the JavaScript thread. */
 const SAMPLE_BATCH_SIZE = 2000;
@@ -47,6 +47,6 @@ export async function writeDraft(
 ): Promise<string> {
   const uuid = await buildWorkout(extras, draft, createSubtask(task, 0, PROGRESS_AFTER_SAMPLES));
   const { route } = draft;
-  if (route) await withWorkout(healthKit, uuid, ({ proxy }) => writeRoute(proxy, route, task));
+  if (route) await mapWorkoutProxy(healthKit, uuid, ({ proxy }) => writeRoute(proxy, route, task));
   return uuid;
 }
