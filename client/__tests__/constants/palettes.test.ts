@@ -28,8 +28,8 @@ function addLayer(grounds: Ground[], layer: Ground[number]): Ground[] {
   return grounds.map((ground) => [...ground, layer]);
 }
 
-const NOTICES = (["textSecondary", "warning", "danger"] as const).flatMap((color) =>
-  addLayer(BACKGROUNDS, `tint:${color}`),
+const NOTICES = (["warning", "danger"] as const).flatMap((color) =>
+  addLayer([["surfaceTop"]], `tint:${color}`),
 );
 
 const USAGES: [name: string, textColors: ColorName[], grounds: Ground[]][] = [

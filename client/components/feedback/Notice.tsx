@@ -26,7 +26,15 @@ export function Notice({ tone, title, message, action }: NoticeProps): ReactElem
   const palette = usePalette();
   const { icon, color } = TONES[tone];
   return (
-    <View style={[styles.notice, { backgroundColor: applyOpacity(palette[color], TINT_OPACITY) }]}>
+    <View style={[styles.notice, { backgroundColor: palette.surfaceTop }]}>
+      {tone !== "info" && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: applyOpacity(palette[color], TINT_OPACITY) },
+          ]}
+        />
+      )}
       <Icon name={icon} color={color} />
       <View style={styles.content}>
         <View accessible role={tone === "danger" ? "alert" : undefined} style={styles.text}>
@@ -49,6 +57,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
     borderRadius: RADIUS.option,
+    overflow: "hidden",
   },
   content: { flex: 1, alignItems: "flex-start", gap: SPACING.md },
   text: { alignSelf: "stretch", gap: 2 },

@@ -52,12 +52,16 @@ export function buildStats(
   const formatElapsedTime = (seconds: number): { value: string } => ({
     value: formatter.formatElapsedTime(seconds),
   });
+  // With both sensors, the two rows of the grid are full without it.
+  const hasRoomForSpeed = !figures.averagePowerW || !figures.averageCadence;
   return compact([
     buildStat(t("stats.distance"), figures.distanceM, formatter.formatDistance),
     buildStat(t("stats.duration"), figures.durationSec, formatElapsedTime),
     buildStat(t("stats.movingTime"), figures.movingTimeSec, formatElapsedTime),
-    buildStat(getSpeedLabel(activityType), getAverageSpeedMps(figures), (speed) =>
-      formatter.formatSpeed(speed, activityType),
+    buildStat(
+      getSpeedLabel(activityType),
+      hasRoomForSpeed ? getAverageSpeedMps(figures) : null,
+      (speed) => formatter.formatSpeed(speed, activityType),
     ),
     buildStat(t("stats.energy"), figures.energyKcal, formatter.formatEnergy),
     buildStat(t("stats.elevationGain"), figures.elevationGainM, formatter.formatLength),
