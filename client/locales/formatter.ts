@@ -13,6 +13,9 @@ const MIN_PACE_SPEED_MPS = 0.2;
 /** Up to this duration, "75 s" reads faster than "1 min 15 s". */
 const MAX_PLAIN_SECONDS = 99;
 
+/** From 100 hours, the hour count no longer fits a statistic's column. */
+const MIN_DAY_FORMAT_SEC = 100 * 3600;
+
 export interface FormatterOptions {
   units: UnitSystem;
   languageTag: string;
@@ -40,7 +43,7 @@ export interface Formatter {
   formatPower(watts: number): Measurement;
   formatHeartRate(beatsPerMinute: number): Measurement;
   formatEnergy(kilocalories: number): Measurement;
-  /** "1:03:10" or "39:21". */
+  /** "39:21", "1:03:10" or "5 d 3 h". */
   formatElapsedTime(seconds: number): string;
   /** "5 min 6 s": the two largest units. */
   formatDuration(seconds: number): string;
@@ -60,6 +63,7 @@ function createMeasurement(value: string, unit: string): Measurement {
 }
 
 function formatElapsedTime(seconds: number): string {
+  if (seconds >= MIN_DAY_FORMAT_SEC) return formatDuration(seconds);
   const duration = moment.duration(Math.round(seconds), "seconds");
   const fields = [Math.floor(duration.asHours()), duration.minutes(), duration.seconds()];
   const [first, ...rest] = fields[0] > 0 ? fields : fields.slice(1);

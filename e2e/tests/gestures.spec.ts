@@ -22,6 +22,20 @@ test("a swipe deletes a file after confirmation", async ({ app }) => {
   await expect(app.getByText("No GPX files yet")).toBeVisible();
 });
 
+test("a swipe with a mouse reveals Delete and does not open the file", async ({ app, page }) => {
+  await app.pressButton("Back");
+  const { x, y, width } = (await app.getByRole("button", /^Hill repeats/).boundingBox())!;
+
+  await page.mouse.move(x + width * 0.8, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.2, y + 20, { steps: 12 });
+  await expect(app.getByRole("button", /^Hill repeats/)).toBeDisabled();
+  await page.mouse.up();
+  await app.getByText("Delete").click();
+
+  await expect(app.getByText("Delete this file?")).toBeVisible();
+});
+
 test("dragging the trim sliders keeps the part between them", async ({ app }) => {
   await app.pressButton("More actions", /Trim start/);
 

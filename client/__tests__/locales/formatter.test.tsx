@@ -64,6 +64,7 @@ test.each([
   [59.6, "1:00"],
   [3790, "1:03:10"],
   [108_000, "30:00:00"],
+  [442_800, "5\u00A0d 3\u00A0h"],
 ])("%d s on a clock is %s", (seconds, expected) => {
   expect(getFormatter().formatElapsedTime(seconds)).toBe(expected);
 });

@@ -1,6 +1,6 @@
-import { useState, type PropsWithChildren, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { SPACING } from "@/constants/layout";
@@ -10,14 +10,16 @@ import { AppText } from "../AppText";
 import { playSelectionHaptic } from "../feedback/haptics";
 import { Icon } from "../Icon";
 
+interface SwipeToDeleteProps {
+  onDelete: () => void;
+  /** `isSwiped` is true while the row is dragged or open, when it should ignore presses. */
+  children: (isSwiped: boolean) => ReactElement;
+}
+
 /** Screen readers skip the revealed button; the row offers the same action as a custom action. */
-export function SwipeToDelete({
-  onDelete,
-  children,
-}: PropsWithChildren<{ onDelete: () => void }>): ReactElement {
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  // A row that is dragged or open takes no press.
   const [isSwiped, setIsSwiped] = useState(false);
   return (
     <Swipeable
@@ -44,12 +46,11 @@ export function SwipeToDelete({
         </Pressable>
       )}
     >
-      <View style={isSwiped && styles.swiped}>{children}</View>
+      {children(isSwiped)}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  swiped: { pointerEvents: "none" },
   action: { width: 88, alignItems: "center", justifyContent: "center", gap: SPACING.xs },
 });

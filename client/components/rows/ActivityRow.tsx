@@ -38,9 +38,10 @@ export function ActivityRow({
   onDelete,
 }: ActivityRowProps): ReactNode {
   const { t } = useTranslation();
-  const row: ReactElement = (
+  const renderRow = (isSwiped: boolean): ReactElement => (
     <RowPressable
       aria-label={[title, caption, measurements, badge?.label].filter(Boolean).join(". ")}
+      disabled={isSwiped}
       onPress={onPress && (() => onPress())}
       onLongPress={onDelete}
       accessibilityActions={onDelete && [{ name: "delete", label: t("common.delete") }]}
@@ -66,7 +67,11 @@ export function ActivityRow({
       {hasChevron && <Icon name="chevron-right" size={18} color="textTertiary" />}
     </RowPressable>
   );
-  return onDelete ? <SwipeToDelete onDelete={onDelete}>{row}</SwipeToDelete> : row;
+  return onDelete ? (
+    <SwipeToDelete onDelete={onDelete}>{renderRow}</SwipeToDelete>
+  ) : (
+    renderRow(false)
+  );
 }
 
 const styles = StyleSheet.create({

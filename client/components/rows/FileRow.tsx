@@ -24,7 +24,7 @@ export function FileRow({
       )}
       measurements={joinCaption(
         formatDistance(distanceM).text,
-        pointCount > 0 ? t("track.pointCount", { count: pointCount }) : t("track.noRoute"),
+        t("track.pointCount", { count: pointCount }),
       )}
       badge={
         problemCount > 0

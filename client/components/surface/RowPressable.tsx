@@ -22,7 +22,12 @@ export function RowPressable({
   const [isPressed, setIsPressed] = useState(false);
   return (
     <View
-      style={[styles.row, (isSelected || isPressed) && { backgroundColor: palette.controlFill }]}
+      style={[
+        styles.row,
+        (isSelected || (isPressed && !pressableProps.disabled)) && {
+          backgroundColor: palette.controlFill,
+        },
+      ]}
     >
       <Pressable
         role={onPress ? "button" : undefined}

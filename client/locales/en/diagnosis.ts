@@ -1,6 +1,7 @@
 export const track = {
   noRoute: "No route",
   noTimes: "No times",
+  pointCount_zero: "No route",
   pointCount_one: "{{count, number}}\u00A0point",
   pointCount_other: "{{count, number}}\u00A0points",
   problemCount_one: "{{count, number}} problem",
