@@ -48,3 +48,22 @@ test("failed writes", async ({ app }) => {
   await app.openTab("Repair");
   await app.capture("69-repairs-failed");
 });
+
+test("replacement that leaves data out", async ({ app }) => {
+  await app.launch();
+  await app.pressButton(/^Hill repeats/, "Use in repair");
+  await app.selectOption(/^New workout/);
+  await app.pressButton("Preview");
+  await app.waitForText("This may count twice");
+  await app.capture("60-preview-overlapping-workout");
+  await app.pressButton("Back");
+  await app.selectOption(/^Merge GPX/);
+  await app.pressButton(/^Data sources/);
+  await app.getByRole("radiogroup", "Heart rate").getByRole("radio", { name: "None" }).click();
+  await app.pressButton("Done", "Preview");
+  await app.waitForText("You are leaving data out");
+  await app.capture("60-preview-omitted-data");
+  await app.pressButton("Write to Health");
+  await app.waitForText("The new workout lacks something");
+  await app.capture("62-result-lost-data");
+});

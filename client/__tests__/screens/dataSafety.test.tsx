@@ -42,7 +42,7 @@ describe("a merge that leaves out the watch's heart rate", () => {
 
   test("is flagged beside the reminder to remove the original", async () => {
     await pressButtons("Write to Health");
-    await expectText(/lost when you delete it: heart rate\.$/);
+    await expectText(/what only it has: heart rate\.$/);
   });
 });
 

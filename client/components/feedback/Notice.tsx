@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACING } from "@/constants/layout";
-import { applyOpacity, TINT_OPACITY, type ColorName } from "@/constants/palettes";
+import { applyOpacity, type ColorName } from "@/constants/palettes";
 import { usePalette } from "@/context/PaletteContext";
 
 import { AppText } from "../AppText";
@@ -25,16 +25,9 @@ export interface NoticeProps {
 export function Notice({ tone, title, message, action }: NoticeProps): ReactElement {
   const palette = usePalette();
   const { icon, color } = TONES[tone];
+  const borderColor = tone === "info" ? palette.divider : applyOpacity(palette[color], 0.6);
   return (
-    <View style={[styles.notice, { backgroundColor: palette.surfaceTop }]}>
-      {tone !== "info" && (
-        <View
-          style={[
-            StyleSheet.absoluteFill,
-            { backgroundColor: applyOpacity(palette[color], TINT_OPACITY) },
-          ]}
-        />
-      )}
+    <View style={[styles.notice, { backgroundColor: palette.surfaceTop, borderColor }]}>
       <Icon name={icon} color={color} />
       <View style={styles.content}>
         <View accessible role={tone === "danger" ? "alert" : undefined} style={styles.text}>
@@ -57,7 +50,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
     borderRadius: RADIUS.option,
-    overflow: "hidden",
+    borderWidth: 1,
   },
   content: { flex: 1, alignItems: "flex-start", gap: SPACING.md },
   text: { alignSelf: "stretch", gap: 2 },

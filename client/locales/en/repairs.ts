@@ -50,7 +50,7 @@ export const result = {
   },
   lostData: {
     title: "The new workout lacks something",
-    message: "Whatever the original has of this is lost when you delete it: {{types}}.",
+    message: "Deleting the original loses what only it has: {{types}}.",
   },
   originalRemoved: {
     title: "All done",
