@@ -11,7 +11,7 @@ import { AppText } from "../AppText";
 import { Button } from "../controls/Button";
 import { PillGroup } from "../controls/PillGroup";
 import { Notice } from "../feedback/Notice";
-import { ProgressBar } from "../feedback/ProgressBar";
+import { ProgressSheet } from "../feedback/ProgressSheet";
 import { Section } from "../surface/Section";
 import { Sheet } from "../surface/Sheet";
 
@@ -45,14 +45,12 @@ export function ExportSheet<Result>({
 
   if (exporting.isPending) {
     return (
-      <Sheet
-        isLocked
+      <ProgressSheet
         title={title}
-        onDismiss={exporting.cancel}
-        actions={<Button label={t("common.cancel")} onPress={exporting.cancel} />}
-      >
-        <ProgressBar label={t("exporting.progress")} fraction={exporting.progress} />
-      </Sheet>
+        label={t("exporting.progress")}
+        fraction={exporting.progress}
+        onCancel={exporting.cancel}
+      />
     );
   }
   const hasFailed = exporting.isError && !(exporting.error instanceof CancellationError);

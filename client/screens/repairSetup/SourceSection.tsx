@@ -16,8 +16,7 @@ import { doesModeNeedFile, doesModeNeedWorkout } from "@/lib/repair/options";
 import type { RepairMode } from "@/lib/repair/types";
 import { getErrorMessage } from "@/locales/errorMessages";
 import type { SourceIds } from "@/services/repair/findCounterpart";
-import { cacheWorkouts } from "@/services/workouts/listWorkouts";
-import { getWorkout } from "@/services/workouts/readWorkout";
+import { getWorkoutListItem } from "@/services/workouts/readWorkout";
 
 import { FilePickerSheet } from "./FilePickerSheet";
 import type { RepairSetup } from "./useRepairSetup";
@@ -47,9 +46,7 @@ export const SourceSection = memo(function SourceSection({
   const file = useFile(fileId).data;
   const item = useQuery({
     queryKey: ["health", "listItem", workoutUuid],
-    queryFn: workoutUuid
-      ? async () => (await cacheWorkouts(services, [await getWorkout(services, workoutUuid)]))[0]
-      : skipToken,
+    queryFn: workoutUuid ? () => getWorkoutListItem(services, workoutUuid) : skipToken,
   }).data;
   const needsConsent = error instanceof CodedError && error.code === "routeConsentRequired";
   const closePicker = (): void => onOpenPicker(null);

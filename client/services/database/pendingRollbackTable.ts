@@ -20,6 +20,16 @@ export function selectPendingRollbacks(connection: SqlConnection): Promise<Pendi
   return pendingRollbacks.select(connection, "", []);
 }
 
+export async function selectPendingRollback(
+  connection: SqlConnection,
+  repairJobId: string,
+): Promise<PendingRollback | null> {
+  const [pending] = await pendingRollbacks.select(connection, "WHERE repairJobId = ?", [
+    repairJobId,
+  ]);
+  return pending ?? null;
+}
+
 export async function deletePendingRollback(
   connection: SqlConnection,
   repairJobId: string,

@@ -66,7 +66,7 @@ export async function upsertRepairJob(
   services: Services,
   setup: RepairJobSetup,
 ): Promise<RepairJob> {
-  const { fileId, targetWorkoutUuid } = await describeJob(services, setup);
+  const { fileId, targetWorkoutUuid } = dropUnusedSources(setup);
   const existingJob = (await listRepairJobs(services)).find(
     (job) =>
       isJobEditable(job) &&
@@ -123,14 +123,20 @@ async function selectEditableJob(connection: SqlConnection, jobId: string): Prom
 }
 
 /** Drops a source that the mode does not use, so that its deletion cannot affect the job. */
+function dropUnusedSources({ fileId, targetWorkoutUuid, options }: RepairJobSetup): RepairJobSetup {
+  return {
+    fileId: doesModeNeedFile(options.mode) ? fileId : null,
+    targetWorkoutUuid: doesModeNeedWorkout(options.mode) ? targetWorkoutUuid : null,
+    options,
+  };
+}
+
 async function describeJob(services: Services, setup: RepairJobSetup): Promise<JobDescription> {
-  const { options } = setup;
+  const { fileId, targetWorkoutUuid, options } = dropUnusedSources(setup);
   if (!(Math.abs(options.offsetSec) <= MAX_OFFSET_SEC)) {
     const message = `offsetSec ${options.offsetSec} is not within ±${MAX_OFFSET_SEC}.`;
     throw new RepairError("invalidOffset", message);
   }
-  const fileId = doesModeNeedFile(options.mode) ? setup.fileId : null;
-  const targetWorkoutUuid = doesModeNeedWorkout(options.mode) ? setup.targetWorkoutUuid : null;
   const file = fileId === null ? null : await getFile(services, fileId);
   const workout = targetWorkoutUuid === null ? null : await getWorkout(services, targetWorkoutUuid);
   return {

@@ -4,6 +4,7 @@ import type { Workout } from "@/lib/workout/model";
 import { selectJobsByState, updateJobRow } from "../database/jobTable";
 import {
   deletePendingRollback,
+  selectPendingRollback,
   selectPendingRollbacks,
   type PendingRollback,
 } from "../database/pendingRollbackTable";
@@ -38,14 +39,12 @@ export async function runPendingRollbacks(services: Services): Promise<void> {
 
 /** Whether the health store may still hold part of a failed write of the job. */
 export async function isRollbackPending(services: Services, jobId: string): Promise<boolean> {
-  const pendingRollbacks = await selectPendingRollbacks(services.database);
-  return pendingRollbacks.some(({ repairJobId }) => repairJobId === jobId);
+  return (await selectPendingRollback(services.database, jobId)) !== null;
 }
 
 /** Runs the job's pending rollback, if it has one. The caller holds `healthWriteQueue`. */
 export async function rollBackJob(services: Services, jobId: string): Promise<void> {
-  const pendingRollbacks = await selectPendingRollbacks(services.database);
-  const pending = pendingRollbacks.find(({ repairJobId }) => repairJobId === jobId);
+  const pending = await selectPendingRollback(services.database, jobId);
   if (pending) await runRollback(services, pending);
 }
 

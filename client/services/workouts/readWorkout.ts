@@ -29,6 +29,14 @@ export async function getWorkout(services: Services, uuid: string): Promise<Work
   return workout;
 }
 
+export async function getWorkoutListItem(
+  services: Services,
+  uuid: string,
+): Promise<WorkoutListItem> {
+  const [item] = await cacheWorkouts(services, [await getWorkout(services, uuid)]);
+  return item;
+}
+
 /** Loads what Workout Detail shows. A withheld route or a refused heart rate is not an error. */
 export async function loadWorkoutDetails(
   services: Services,
@@ -36,7 +44,7 @@ export async function loadWorkoutDetails(
   options?: TaskOptions,
 ): Promise<WorkoutDetails> {
   const task = services.createTask(options);
-  const [item] = await cacheWorkouts(services, [await getWorkout(services, uuid)]);
+  const item = await getWorkoutListItem(services, uuid);
   const analyzedRoute = await analyzeRoute(services, item.workout, createSubtask(task, 0, 0.9));
   const heartRate = await services.healthStore
     .getSamples(uuid, "heartRate", createSubtask(task, 0.9, 1))
