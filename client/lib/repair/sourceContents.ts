@@ -1,6 +1,6 @@
 import type { TaskContext } from "../task";
 import type { Track } from "../track/model";
-import { isOnFoot, type WorkoutRecording } from "../workout/model";
+import { isOnFoot, type WorkoutAttributes, type WorkoutRecording } from "../workout/model";
 import { doesModeRepairRoute } from "./metricSources";
 import { doesModeNeedFile, doesModeNeedWorkout } from "./options";
 import type { PreparedTrack } from "./prepareTrack";
@@ -44,7 +44,11 @@ async function findFileMetrics(track: Track, task: TaskContext): Promise<MetricP
   };
 }
 
-function findWorkoutMetrics({ workout, route, samples }: WorkoutRecording): MetricPresence {
+export function findWorkoutMetrics({
+  workout,
+  route,
+  samples,
+}: Omit<WorkoutRecording, "workout"> & { workout: WorkoutAttributes }): MetricPresence {
   return {
     route: route !== null,
     distance: Boolean(workout.distanceM || samples.distance),

@@ -1,22 +1,18 @@
-import {
-  METRICS,
-  type Metric,
-  type MetricSources,
-  type RepairPlan,
-  type WorkoutSummary,
-} from "@/lib/repair/types";
+import { findWorkoutMetrics } from "@/lib/repair/sourceContents";
+import { METRICS, type Metric, type MetricSources } from "@/lib/repair/types";
 
-function hasMetric({ routePointCount, sampleCounts }: WorkoutSummary, metric: Metric): boolean {
-  if (metric === "route") return routePointCount > 0;
-  return !!sampleCounts[metric] || (metric === "cadence" && !!sampleCounts.steps);
-}
+import type { PlannedRepair } from "./planRepair";
 
 /** The original's metrics that the user has set to "none". */
-export function findOmittedMetrics(plan: RepairPlan, metricSources: MetricSources): Metric[] {
-  if (plan.status !== "ready" || !plan.before) return [];
-  const { before, after } = plan;
+export function findOmittedMetrics(
+  { sources: { recording }, plan }: PlannedRepair,
+  metricSources: MetricSources,
+): Metric[] {
+  if (plan.status !== "ready" || !recording) return [];
+  const { draft } = plan;
+  const before = findWorkoutMetrics(recording);
+  const after = findWorkoutMetrics({ ...draft, workout: draft });
   return METRICS.filter(
-    (metric) =>
-      metricSources[metric] === "none" && hasMetric(before, metric) && !hasMetric(after, metric),
+    (metric) => metricSources[metric] === "none" && before[metric] && !after[metric],
   );
 }

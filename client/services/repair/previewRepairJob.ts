@@ -62,7 +62,7 @@ async function collectWarnings(
   if (plan.status === "blocked") return [];
   const warnings: JobWarning[] = [...plan.warnings];
 
-  const omittedMetrics = findOmittedMetrics(plan, job.options.metricSources);
+  const omittedMetrics = findOmittedMetrics(planned, job.options.metricSources);
   if (omittedMetrics.length > 0) warnings.push({ code: "omittedData", items: omittedMetrics });
 
   const hiddenMetrics = await findPossiblyHiddenData(services, planned);
